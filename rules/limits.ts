@@ -1,0 +1,18 @@
+export const LIMITS = {
+  quantity: 100_000,
+  requestSpanDays: 90,
+  kgPerAnimalWarning: 50,
+  reasonMinLength: 5,
+  noteLength: 1000,
+  nameLength: 120,
+  codeLength: 6,
+  codeAttempts: 5,
+  variance: 0.1,
+  photoDistanceMetres: 500,
+  photoBytes: 15 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  pointsPerBatch: 500,
+  lateSyncDays: 30,
+  pageSize: 200,
+  cancelBatch: 200,
+} as const;
