@@ -1,0 +1,11 @@
+import { Platform } from 'react-native';
+
+/** The web build is served by the API itself. */
+export const API_URL =
+  Platform.OS === 'web'
+    ? ''
+    : String(process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+
+export const CALL_TIMEOUT_MS = 20_000;
+export const TRANSFER_TIMEOUT_MS = 180_000;
+export const POLL_INTERVAL_MS = 15_000;

@@ -1,0 +1,18 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'session';
+
+// The background task reads the token while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+
+export function readVault(): Promise<string | null> {
+  return SecureStore.getItemAsync(KEY, OPTIONS);
+}
+
+export function writeVault(text: string): Promise<void> {
+  return SecureStore.setItemAsync(KEY, text, OPTIONS);
+}
+
+export function clearVault(): Promise<void> {
+  return SecureStore.deleteItemAsync(KEY, OPTIONS);
+}

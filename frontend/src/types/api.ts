@@ -1,0 +1,16 @@
+import type { components } from './generated/api';
+
+type Schemas = components['schemas'];
+
+/** Any record or body of the API, by its class name on the server. */
+export type Schema<Name extends keyof Schemas> = Schemas[Name];
+
+export type User = Schema<'UserDto'>;
+export type Session = Schema<'SessionDto'>;
+export type FodderRequest = Schema<'RequestDto'>;
+export type Delivery = Schema<'DeliveryDto'>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
