@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import type { FieldProblems } from '#rules/errors';
 import type { CallOptions } from '@/services/api/client';
 import { type ApiError, isTemporary, toApiError } from '@/services/api/errors';
 import { refreshQueries } from '@/services/cache/queries';
+import { newId } from '@/services/ids';
 
 export type ActionResult<Result> =
   | { ok: true; data: Result }
@@ -44,7 +44,7 @@ export function useApiAction<Input = void, Result = unknown>(
 
     const text = JSON.stringify([input]);
     if (unanswered.current?.input !== text)
-      unanswered.current = { input: text, key: randomUUID() };
+      unanswered.current = { input: text, key: newId() };
     try {
       const data = await send(input, {
         idempotencyKey: unanswered.current.key,

@@ -3,11 +3,12 @@ import { AppState } from 'react-native';
 import { onlineStore } from './api/exchange';
 import { persistQueries, queryClient, restoreQueries } from './cache/queries';
 import { watchConnection } from './connection';
+import { loadEntries, watchOutbox } from './outbox/watch';
 import { refreshUser } from './session/auth';
 import { loadSession, sessionStore } from './session/sessionStore';
 import { createStore } from './store';
 
-/** True once the saved session and its cached lists have been read. */
+/** True once the saved session, its cached lists and its outbox have been read. */
 export const readyStore = createStore(false);
 
 function checkAccount(): void {
@@ -18,6 +19,7 @@ async function openSavedSession(): Promise<void> {
   try {
     const session = await loadSession();
     if (session) await restoreQueries(session.user);
+    await loadEntries();
   } catch {
     // A keystore that cannot be read must still lead to the sign-in screen.
     sessionStore.set(sessionStore.get() ?? null);
@@ -42,6 +44,7 @@ export function startServices(): () => void {
     () => appState.remove(),
     watchConnection(),
     persistQueries(),
+    watchOutbox(),
     sessionStore.subscribe((session) => {
       if (!session) queryClient.clear();
     }),

@@ -26,8 +26,10 @@ export function queryKeyOf(
 }
 
 /** Reloads what is on screen now, and everything else when it is next shown. */
-export function refreshQueries(): Promise<void> {
-  return queryClient.invalidateQueries();
+export async function refreshQueries(): Promise<void> {
+  // An answer already on its way was read before the change.
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
 }
 
 const keepsCache = (user: User): boolean => user.role !== 'admin';
