@@ -31,15 +31,15 @@ function dayOf(user: string) {
 const sender = fc.constantFrom(0, 1);
 const often = (weight, shape) => ({ weight, arbitrary: fc.record(shape) });
 const step = fc.oneof(
-  often(8, { do: fc.constant('act') }),
+  often(12, { do: fc.constant('act') }),
   often(6, { do: fc.constant('flush'), sender }),
   often(12, {
     do: fc.constant('answer'),
     call: fc.nat(5),
     fate: fc.constantFrom('ok', 'ok', 'dropped', 'lost', '5xx', 'killed'),
   }),
-  often(2, { do: fc.constant('restart'), sender }),
-  often(2, { do: fc.constantFrom('revoke', 'expire', 'switch', 'cancel') }),
+  often(1, { do: fc.constant('restart'), sender }),
+  often(1, { do: fc.constantFrom('revoke', 'expire', 'switch', 'cancel') }),
 );
 
 async function live(steps) {
@@ -152,7 +152,10 @@ it('lands each action once, in order and as its user, or shows it refused', asyn
     );
   };
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 140, size: 'max' }), check),
+    fc.asyncProperty(
+      fc.array(step, { minLength: 60, maxLength: 160, size: 'max' }),
+      check,
+    ),
     { seed: 20270106, numRuns: 60 },
   );
 });
