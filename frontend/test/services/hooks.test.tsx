@@ -5,6 +5,7 @@ import { useConnection } from '@/hooks/useConnection';
 import { useDraft } from '@/hooks/useDraft';
 import { useOutbox, useUnconfirmed } from '@/hooks/useOutbox';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useRecord } from '@/hooks/useRecord';
 import { api } from '@/services/api/client';
 import { onlineStore } from '@/services/api/exchange';
 import { queryClient } from '@/services/cache/queries';
@@ -114,6 +115,22 @@ it('loads a list page by page', async () => {
     items: ['first', 'open'],
     hasMore: false,
   });
+});
+
+it('opens a record offline from its row in a list', async () => {
+  const items = [{ id: 'd1', status: 'scheduled' }];
+  serve(() => ({ body: { items, nextCursor: null } }));
+  renderHook(() => usePagedQuery('/deliveries', { view: 'today' }));
+  await pass();
+  setConnected(false);
+  const { result } = renderHook(() => useRecord('/deliveries', 'd1'));
+  await pass();
+  expect(result.current).toMatchObject({ data: items[0], error: null });
+
+  serve(() => refusal('forbidden'));
+  setConnected(true);
+  await pass();
+  expect(result.current.data).toBeUndefined();
 });
 
 it('makes one change of a double tap and a retry after a lost reply', async () => {

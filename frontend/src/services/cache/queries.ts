@@ -1,5 +1,9 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
-import type { User } from '@/types/api';
+import {
+  type InfiniteData,
+  type Query,
+  QueryClient,
+} from '@tanstack/react-query';
+import type { Page, User } from '@/types/api';
 import { sessionStore } from '../session/sessionStore';
 import { readCache, writeCache } from './diskCache';
 
@@ -30,6 +34,29 @@ export async function refreshQueries(): Promise<void> {
   // An answer already on its way was read before the change.
   await queryClient.cancelQueries();
   await queryClient.invalidateQueries();
+}
+
+/** The record's newest row in the collection's lists that were loaded after `since`. */
+export function findListed<Row extends { id: string }>(
+  userId: string,
+  collection: string,
+  id: string,
+  since: number,
+): { row: Row; loadedAt: number } | undefined {
+  let newest: { row: Row; loadedAt: number } | undefined;
+  const queries = queryClient.getQueryCache().findAll({ queryKey: [userId] });
+  for (const { queryKey, state } of queries) {
+    const path = String(queryKey[1]).replace(/^pages |\?.*/g, '');
+    const loadedAt = state.dataUpdatedAt;
+    if (path !== collection || loadedAt <= (newest?.loadedAt ?? since))
+      continue;
+    const list = state.data as Page<Row> | InfiniteData<Page<Row>>;
+    const row = ('pages' in list ? list.pages : [list])
+      .flatMap((page) => page.items)
+      .find((item) => item.id === id);
+    if (row) newest = { row, loadedAt };
+  }
+  return newest;
 }
 
 const keepsCache = (user: User): boolean => user.role !== 'admin';

@@ -2,7 +2,7 @@ import type { ProofKind } from '#rules/enums';
 import type { Named } from '#rules/format';
 import type { Position } from '#rules/geo';
 import type { RequestFields } from '#rules/requests';
-import type { Delivery, FodderRequest } from '@/types/api';
+import type { Delivery, FodderRequest, Schema, Vehicle } from '@/types/api';
 import type { ErrorDetails } from '../api/errors';
 
 /** Items outlive releases: raise this only with code that opens the old ones. */
@@ -14,7 +14,8 @@ export interface TrailPoint extends Position {
   mocked?: boolean;
 }
 
-export interface FeedbackFields {
+/** Any further fields of the form, such as topic, are sent as they are. */
+export interface FeedbackFields extends Record<string, unknown> {
   kind: 'bug' | 'enquiry';
   subject: string;
   message: string;
@@ -56,10 +57,10 @@ export type Kind = Action['kind'];
 /** What the server answers to each kind. */
 export interface Records {
   request: FodderRequest;
-  vehicle: { id: string };
+  vehicle: Vehicle;
   status: Delivery;
   positions: undefined;
-  photo: { id: string; storageKey: string };
+  photo: Schema<'StoredPhotoDto'>;
   feedback: { id: string; reference: string };
   reply: { id: string };
 }
