@@ -1,0 +1,47 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPhone } from '#rules/phones';
+import { LanguageChips } from '@/components/account/LanguageChips';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { HELP_LINKS } from '@/components/shell/links';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/hooks/useSession';
+
+export default function Settings(): ReactElement | null {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  if (!user) return null;
+  return (
+    <Screen title={t('common.menu.settings')}>
+      <Card>
+        <ListRow
+          icon="account-outline"
+          title={user.name}
+          subtitle={`${t(`status.role.${user.role}`)} · ${formatPhone(user.phone)}`}
+        />
+      </Card>
+      <Card title={t('account.language')}>
+        <LanguageChips />
+      </Card>
+      <Card title={t('account.help')}>
+        {HELP_LINKS.map(({ href, icon, label }) => (
+          <ListRow
+            key={href}
+            icon={icon}
+            title={t(label)}
+            onPress={() => router.navigate(href)}
+          />
+        ))}
+      </Card>
+      <SignOutButton />
+      <Text variant="caption" center>
+        {t('account.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+export default function NotFound(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.notFound.title')}>
+      <EmptyState
+        icon="sign-direction"
+        title={t('common.notFound.message')}
+        action={{
+          label: t('common.notFound.home'),
+          onPress: () => router.replace('/'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiAction } from '@/hooks/useApiAction';
+import type { Entry } from '@/services/outbox/items';
+import { discard, retry } from '@/services/outbox/outbox';
+import { tints } from '@/styles/theme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Confirm } from '../ui/Confirm';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { EntryRow } from './EntryRow';
+
+interface RefusedCardProps {
+  entry: Entry & { state: 'refused' };
+  held: Entry[];
+}
+
+export function RefusedCard({ entry, held }: RefusedCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+  const retrying = useApiAction(retry);
+  const discarding = useApiAction(discard);
+
+  return (
+    <Card>
+      <EntryRow entry={entry} />
+      <ErrorNotice error={retrying.error ?? entry.error} />
+      {Object.entries(entry.error.fields ?? {}).map(
+        ([field, problem]) =>
+          problem && (
+            <Text key={field} color={tints.trouble.ink}>
+              {t(`errors.field.${problem}`)}
+            </Text>
+          ),
+      )}
+      {held.length > 0 && (
+        <Text variant="caption" bold>
+          {t('outbox.held')}
+        </Text>
+      )}
+      {held.map((dependant) => (
+        <EntryRow key={dependant.id} entry={dependant} />
+      ))}
+      <Row wrap>
+        <Button
+          grow
+          variant="secondary"
+          icon="refresh"
+          label={t('common.tryAgain')}
+          busy={retrying.isRunning}
+          onPress={() => void retrying.run(entry.id)}
+        />
+        <Button
+          grow
+          variant="danger"
+          icon="delete-outline"
+          label={t('outbox.discard')}
+          onPress={() => setIsAsking(true)}
+        />
+      </Row>
+      <Confirm
+        danger
+        visible={isAsking}
+        title={t('outbox.discardTitle')}
+        message={t('outbox.discardMessage')}
+        confirmLabel={t('outbox.discard')}
+        busy={discarding.isRunning}
+        error={discarding.error}
+        onConfirm={() => void discarding.run(entry.id)}
+        onClose={() => setIsAsking(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import type { desk as en } from '../../en/office/desk';
+
+export const desk: typeof en = {};

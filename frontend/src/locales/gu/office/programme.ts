@@ -1,0 +1,3 @@
+import type { programme as en } from '../../en/office/programme';
+
+export const programme: typeof en = {};

@@ -1,0 +1,3 @@
+import type { shell as en } from '../../en/office/shell';
+
+export const shell: typeof en = {};

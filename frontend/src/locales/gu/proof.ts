@@ -1,0 +1,3 @@
+import type { proof as en } from '../en/proof';
+
+export const proof: typeof en = {};
