@@ -1,10 +1,16 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useSession } from '@/hooks/useSession';
+import { colors } from '@/styles/theme';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -18,7 +24,7 @@ export default function RootLayout(): ReactElement | null {
 
   // A closed route falls back to the first one, which redirects by role.
   return (
-    <>
+    <ThemeProvider value={THEME}>
       <StatusBar style="dark" />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" />
@@ -37,6 +43,6 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="office" />
         </Stack.Protected>
       </Stack>
-    </>
+    </ThemeProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { chosenLanguageStore, watchLanguage } from '@/services/language';
-import { prefetchScreens } from '@/services/prefetchScreens';
+import { prefetchScreens, prefetchShell } from '@/services/prefetchScreens';
 import { fontFiles } from '@/styles/fonts';
 import { useConnection } from './useConnection';
 import { useServices } from './useServices';
@@ -13,12 +13,17 @@ export function useLaunch(): { isReady: boolean; hasLanguage: boolean } {
   const hasServices = useServices();
   const language = useStore(chosenLanguageStore);
   const { isOnline } = useConnection();
+  const [hasShell, setHasShell] = useState(false);
   const isReady =
-    (hasFonts || fontError !== null) && hasServices && language !== undefined;
+    hasShell &&
+    (hasFonts || fontError !== null) &&
+    hasServices &&
+    language !== undefined;
 
   useEffect(() => watchLanguage(), []);
+  useEffect(() => void prefetchShell().then(() => setHasShell(true)), []);
   useEffect(() => {
-    if (isReady && isOnline) prefetchScreens();
+    if (isReady && isOnline) void prefetchScreens();
   }, [isReady, isOnline]);
 
   return { isReady, hasLanguage: Boolean(language) };

@@ -1,2 +1,5 @@
-/** A phone's bundle already holds every screen. */
-export function prefetchScreens(): void {}
+// A phone's bundle already holds every screen.
+
+export async function prefetchShell(): Promise<void> {}
+
+export async function prefetchScreens(): Promise<void> {}

@@ -32,7 +32,8 @@ export function Text({
       style={[
         {
           fontFamily: fonts[script][(bold ?? scale.bold) ? 'bold' : 'regular'],
-          fontSize: scale.size,
+          // Gujarati letters look smaller than Latin ones of the same size.
+          fontSize: script === 'gujarati' ? scale.size + 1 : scale.size,
           lineHeight: scale[script],
           color: color ?? scale.color,
           flexShrink: 1,
