@@ -1,3 +1,4 @@
+import { Picker } from '@react-native-picker/picker';
 import {
   act,
   fireEvent,
@@ -9,6 +10,7 @@ import { useState } from 'react';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useToday } from '@/hooks/useToday';
@@ -113,6 +115,31 @@ test('a code can be typed in Gujarati digits, or pasted with a space', () => {
   fireEvent.changeText(screen.getByLabelText('Code'), '૧૨૩ 456');
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('123456');
   expect(screen.getByText('3')).toBeTruthy();
+});
+
+test("a group's heading in a picker cannot be chosen", () => {
+  function Form() {
+    const [value, setValue] = useState<string>();
+    const options = [{ value: 'makai', label: 'Makai', group: 'Green' }];
+    return (
+      <>
+        <Select
+          label="Fodder"
+          options={options}
+          value={value}
+          onChange={setValue}
+        />
+        <Text>{value ?? 'nothing'}</Text>
+      </>
+    );
+  }
+  render(<Form />);
+  const pick = (value: string) =>
+    fireEvent(screen.UNSAFE_getByType(Picker as any), 'valueChange', value);
+  pick('group:Green');
+  expect(screen.getByText('nothing')).toBeTruthy();
+  pick('makai');
+  expect(screen.getByText('makai')).toBeTruthy();
 });
 
 test('the calendar takes a range across months, and speaks Gujarati', async () => {
