@@ -40,12 +40,17 @@ export const CHOSEN_CANCEL_REASONS = [
   'other',
 ] as const;
 export type ChosenCancelReason = (typeof CHOSEN_CANCEL_REASONS)[number];
-export type CancelReason =
-  ChosenCancelReason | 'late_approval' | 'proof_rejected';
+export const CANCEL_REASONS = [
+  ...CHOSEN_CANCEL_REASONS,
+  'late_approval',
+  'proof_rejected',
+] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
 
 export const PROOF_KINDS = ['fodder', 'bill'] as const;
 export type ProofKind = (typeof PROOF_KINDS)[number];
-export type PhotoKind = ProofKind | 'screenshot';
+export const PHOTO_KINDS = [...PROOF_KINDS, 'screenshot'] as const;
+export type PhotoKind = (typeof PHOTO_KINDS)[number];
 
 export type EventType =
   | 'request_created'

@@ -15,4 +15,7 @@ export const LIMITS = {
   lateSyncDays: 30,
   pageSize: 200,
   cancelBatch: 200,
+  villagesPerShed: 20,
+  headOfCattle: 1_000_000,
+  vehicleKg: 100_000,
 } as const;

@@ -4,6 +4,7 @@ import type { FieldProblem, FieldProblems } from './errors';
 import { LIMITS } from './limits';
 import { orderedQuantityProblem, toKg } from './quantities';
 import { deliveryDates, type Schedule } from './schedule';
+import { textProblem } from './text';
 
 export interface RequestFields extends Schedule {
   fodderTypeId: string;
@@ -23,8 +24,11 @@ export function requestProblems(
   const quantity = orderedQuantityProblem(request.quantity, request.unit);
   if (quantity) problems.quantity = quantity;
   if (!request.fodderTypeId) problems.fodderTypeId = 'required';
-  if ((request.note?.length ?? 0) > LIMITS.noteLength)
-    problems.note = 'too_long';
+  const note = textProblem(request.note ?? '', {
+    min: 0,
+    max: LIMITS.noteLength,
+  });
+  if (note) problems.note = note;
   return problems;
 }
 
@@ -50,10 +54,10 @@ function scheduleProblems(schedule: Schedule, today: Day): RequestProblems {
 
 /** For a rejection's reason. */
 export function reasonProblem(reason: string): FieldProblem | undefined {
-  const { length } = [...reason.trim()];
-  if (length === 0) return 'required';
-  if (length < LIMITS.reasonMinLength) return 'too_short';
-  return length > LIMITS.noteLength ? 'too_long' : undefined;
+  return textProblem(reason, {
+    min: LIMITS.reasonMinLength,
+    max: LIMITS.noteLength,
+  });
 }
 
 type FodderRange = Pick<

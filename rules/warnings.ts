@@ -32,31 +32,37 @@ export interface ProofPhoto extends Position {
 
 export interface Proof {
   scheduledDate: Day;
-  /** The days on which the server received the start and the code. */
-  startArrivedOn: Day;
   codeEnteredOn: Day;
   ordered: number;
   received: number;
   shed: Position;
   photos: readonly ProofPhoto[];
-  trailWasMocked: boolean;
 }
 
-export function isFarFromShed(photo: Position, shed: Position): boolean {
-  return metresBetween(photo, shed) > LIMITS.photoDistanceMetres;
+export function photoWarnings(
+  photo: ProofPhoto,
+  shed: Position,
+): ProofWarning[] {
+  return raised({
+    far_from_shed: metresBetween(photo, shed) > LIMITS.photoDistanceMetres,
+    reused_photo: photo.reused,
+    mocked_location: photo.mocked,
+  });
 }
 
+/** What the code check can tell. A late start and a mocked trail are noted as they arrive. */
 export function proofWarnings(proof: Proof): ProofWarning[] {
-  const raised: Record<ProofWarning, boolean> = {
-    quantity_variance: hasVariance(proof.ordered, proof.received),
-    far_from_shed: proof.photos.some((photo) =>
-      isFarFromShed(photo, proof.shed),
-    ),
-    reused_photo: proof.photos.some((photo) => photo.reused),
-    mocked_location:
-      proof.trailWasMocked || proof.photos.some((photo) => photo.mocked),
-    synced_late: proof.startArrivedOn > proof.scheduledDate,
-    late_code: proof.codeEnteredOn > proof.scheduledDate,
-  };
-  return PROOF_WARNINGS.filter((warning) => raised[warning]);
+  return [
+    ...raised({
+      quantity_variance: hasVariance(proof.ordered, proof.received),
+      late_code: proof.codeEnteredOn > proof.scheduledDate,
+    }),
+    ...proof.photos.flatMap((photo) => photoWarnings(photo, proof.shed)),
+  ];
+}
+
+function raised(
+  checks: Partial<Record<ProofWarning, boolean>>,
+): ProofWarning[] {
+  return PROOF_WARNINGS.filter((warning) => checks[warning]);
 }

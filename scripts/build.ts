@@ -25,7 +25,7 @@ const STAMPS = '.cache/build';
 const STEPS: Record<string, Step> = {
   client: {
     title: 'the database client',
-    inputs: ['backend/prisma/schema.prisma'],
+    inputs: ['backend/prisma'],
     output: 'backend/src/generated',
     command: 'tsx scripts/generate-clients.ts',
   },

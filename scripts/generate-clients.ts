@@ -1,22 +1,37 @@
 // Generates one Prisma client per engine from the one schema.
 import { execSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
 
-const mysqlSchema = readFileSync('backend/prisma/schema.prisma', 'utf8');
-const sqliteSchema = mysqlSchema
+const SCHEMA_FOLDER = 'backend/prisma';
+
+const mysql = readdirSync(SCHEMA_FOLDER)
+  .filter((name) => name.endsWith('.prisma'))
+  .map((name) => readFileSync(join(SCHEMA_FOLDER, name), 'utf8'))
+  .join('\n');
+const sqlite = mysql
   .replace('provider = "mysql"', 'provider = "sqlite"')
-  .replace('../src/generated/mysql', '../../backend/src/generated/sqlite')
   .replace(/ @db\.\w+(\(\d+\))?/g, '');
 
 rmSync('backend/src/generated', { recursive: true, force: true });
 mkdirSync('.cache/prisma', { recursive: true });
-writeFileSync('.cache/prisma/sqlite.prisma', sqliteSchema);
 
-for (const schema of [
-  'backend/prisma/schema.prisma',
-  '.cache/prisma/sqlite.prisma',
-]) {
-  execSync(`prisma generate --no-hints --schema ${schema}`, {
+for (const [engine, schema] of Object.entries({ mysql, sqlite })) {
+  const file = `.cache/prisma/${engine}.prisma`;
+  writeFileSync(
+    file,
+    schema.replace(
+      '../src/generated/mysql',
+      `../../backend/src/generated/${engine}`,
+    ),
+  );
+  execSync(`prisma generate --no-hints --schema ${file}`, {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,

@@ -1,0 +1,2 @@
+/** A reason not to start, worded for the operator, with its remedy. */
+export class SetupError extends Error {}

@@ -1,0 +1,33 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { SwaggerModule } from '@nestjs/swagger';
+import { AppModule } from './app.module';
+import { Log } from './config/log';
+import type { Environment } from './config/settings.module';
+import { describeApi } from './http/openapi';
+import { requestLog } from './http/request-log';
+import { serveWebApp } from './http/web-app';
+
+/** The whole server, migrated and ready to listen. */
+export async function createApp(
+  overrides: Environment = {},
+): Promise<NestExpressApplication> {
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.with(overrides),
+    {
+      abortOnError: false,
+      bodyParser: false,
+      logger: false,
+    },
+  );
+  app.use(requestLog(app.get(Log)));
+  app.useBodyParser('json', { limit: '256kb' });
+  serveWebApp(app);
+  SwaggerModule.setup('docs', app, () => describeApi(app));
+  try {
+    return await app.init();
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

@@ -1,0 +1,32 @@
+import { join } from 'node:path';
+import { Global, Module } from '@nestjs/common';
+import { Settings } from '../config/settings';
+import { Database } from './database';
+import { migrate } from './migrations';
+import { MysqlEngine } from './mysql.engine';
+import { SQLITE_FILE, SqliteEngine } from './sqlite.engine';
+
+async function openDatabase({
+  databaseUrl,
+  dataDir,
+}: Settings): Promise<Database> {
+  const engine = databaseUrl
+    ? new MysqlEngine(databaseUrl)
+    : new SqliteEngine(join(dataDir, SQLITE_FILE));
+  try {
+    await migrate(engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return new Database(engine);
+}
+
+@Global()
+@Module({
+  providers: [
+    { provide: Database, useFactory: openDatabase, inject: [Settings] },
+  ],
+  exports: [Database],
+})
+export class DatabaseModule {}

@@ -1,0 +1,118 @@
+import { pathToFileURL } from 'node:url';
+import type { Client, Config, Transaction } from '@libsql/client';
+import { PrismaLibSql } from '@prisma/adapter-libsql';
+import Libsql from 'libsql';
+import type { PrismaClient } from '../generated/mysql/client';
+import { PrismaClient as SqliteClient } from '../generated/sqlite/client';
+import { type Engine, type MigrationSession, MIGRATIONS_TABLE } from './engine';
+import { raw, sql, type Sql } from './sql';
+
+export const SQLITE_FILE = 'fodder.sqlite';
+
+const PRAGMAS =
+  'PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
+const STATEMENTS_KEPT = 500;
+
+/**
+ * The stock client opens a connection per transaction, which loses the
+ * PRAGMAs and leaks descriptors. The adapter lets one transaction run at a
+ * time, so one connection is enough.
+ */
+class OneConnectionAdapter extends PrismaLibSql {
+  override createClient(config: Config): Client {
+    const client = super.createClient(config);
+    void client.executeMultiple(`${PRAGMAS} PRAGMA foreign_keys = ON;`);
+    client.transaction = async () => {
+      await client.execute('BEGIN IMMEDIATE');
+      return {
+        execute: client.execute.bind(client),
+        // executeMultiple rolls back what a failed COMMIT leaves open.
+        commit: () => client.executeMultiple('COMMIT'),
+        rollback: () => client.executeMultiple('ROLLBACK'),
+      } as Transaction;
+    };
+    return client;
+  }
+}
+
+function bindable(value: unknown): unknown {
+  return value instanceof Date || typeof value === 'boolean'
+    ? Number(value)
+    : value;
+}
+
+export class SqliteEngine implements Engine {
+  readonly name = 'sqlite';
+  readonly insertOrIgnore = raw('INSERT OR IGNORE');
+  readonly client: PrismaClient;
+  /** Reads have their own connection, so that they never queue behind a write. */
+  private readonly reader: Libsql.Database;
+  private readonly statements = new Map<string, Libsql.Statement>();
+
+  constructor(private readonly file: string) {
+    this.reader = new Libsql(file);
+    this.reader.exec(
+      `${PRAGMAS} PRAGMA query_only = ON; PRAGMA cache_size = -32000;`,
+    );
+    const adapter = new OneConnectionAdapter(
+      { url: pathToFileURL(file).href },
+      { timestampFormat: 'unixepoch-ms' },
+    );
+    this.client = new SqliteClient({ adapter }) as unknown as PrismaClient;
+  }
+
+  rows(query: Sql): Promise<unknown[]> {
+    return Promise.resolve(
+      this.prepared(query.sql).all(query.values.map(bindable)),
+    );
+  }
+
+  millisecondsBetween(from: Sql, to: Sql): Sql {
+    return sql`(${to} - ${from})`;
+  }
+
+  async migrating(
+    work: (session: MigrationSession) => Promise<unknown>,
+  ): Promise<void> {
+    const connection = new Libsql(this.file);
+    try {
+      // With foreign keys on, rebuilding a table would cascade deletes.
+      connection.exec(
+        `${PRAGMAS} PRAGMA foreign_keys = OFF; BEGIN IMMEDIATE; ${MIGRATIONS_TABLE}`,
+      );
+      await work({
+        appliedNames: () =>
+          Promise.resolve(
+            connection
+              .prepare('SELECT name FROM Migration')
+              .pluck()
+              .all() as string[],
+          ),
+        apply: (name, script) => {
+          connection.exec(script);
+          connection.prepare('INSERT INTO Migration VALUES (?)').run(name);
+          return Promise.resolve();
+        },
+      });
+      connection.exec('COMMIT');
+    } finally {
+      if (connection.inTransaction) connection.exec('ROLLBACK');
+      connection.close();
+    }
+  }
+
+  async close(): Promise<void> {
+    this.reader.close();
+    await this.client.$disconnect();
+  }
+
+  private prepared(text: string): Libsql.Statement {
+    let statement = this.statements.get(text);
+    if (!statement) {
+      if (this.statements.size >= STATEMENTS_KEPT) this.statements.clear();
+      statement = this.reader.prepare(text);
+      this.statements.set(text, statement);
+    }
+    return statement;
+  }
+}

@@ -1,0 +1,6 @@
+import type { Mode } from '../config/settings';
+
+export class HealthDto {
+  status!: 'ok';
+  mode!: Mode;
+}
