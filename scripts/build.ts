@@ -1,5 +1,5 @@
 // Usage: build.ts [step...]. Runs each step whose inputs have changed.
-import { execSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import {
   existsSync,
@@ -91,10 +91,12 @@ function build(name: string): void {
 
   console.log(`Building ${step.title}...`);
   rmSync(stamp, { force: true });
-  execSync(step.command, {
+  const { status } = spawnSync(step.command, {
+    shell: true,
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+  if (status !== 0) process.exit(status ?? 1);
   writeFileSync(stamp, current);
 }
 

@@ -32,7 +32,7 @@ for (const [engine, schema] of Object.entries({ mysql, sqlite })) {
     ),
   );
   execSync(`prisma generate --no-hints --schema ${file}`, {
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: 'pipe',
     env: {
       ...process.env,
       CHECKPOINT_DISABLE: '1',

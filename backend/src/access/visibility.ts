@@ -1,11 +1,11 @@
-// Who may see a shed, request or delivery, and all that hangs on it.
+// Who may see a shed, vehicle, request or delivery, and all that hangs on it.
 import { allOf, raw, sql, type Sql } from '../database/sql';
 import { ApiError, found } from '../http/api-error';
 import type { Caller } from './caller';
 
 export interface Owners {
-  shedId: string;
-  supervisorId: string;
+  shedId?: string;
+  supervisorId?: string;
   vendorId?: string | null;
 }
 

@@ -1,5 +1,7 @@
 import { pathToFileURL } from 'node:url';
-import type { Client, Config, Transaction } from '@libsql/client';
+import type { Client, Config, Transaction } from '@libsql/client' with {
+  'resolution-mode': 'import',
+};
 import { PrismaLibSql } from '@prisma/adapter-libsql';
 import Libsql from 'libsql';
 import type { PrismaClient } from '../generated/mysql/client';

@@ -1,0 +1,32 @@
+import type { INestApplication } from '@nestjs/common';
+import { Settings } from '../config/settings';
+import type { Environment } from '../config/settings.module';
+import { createApp } from '../create-app';
+import { Database } from '../database/database';
+import { SAMPLE_USERS } from '../setup/starting-records';
+
+async function printSampleNumbers(app: INestApplication): Promise<void> {
+  const phones = Object.values(SAMPLE_USERS).map((user) => user.phone);
+  const users = await app.get(Database).client.user.findMany({
+    where: { phone: { in: phones }, active: true },
+    orderBy: { phone: 'asc' },
+  });
+  console.log(
+    '\nNo SMS is sent: each sign-in code is printed here. Sample numbers:',
+  );
+  for (const { role, phone } of users)
+    console.log(`  ${role.padEnd(12)}${phone}`);
+}
+
+export async function start(overrides: Environment = {}): Promise<void> {
+  const app = await createApp(overrides);
+  const { host, port, mode } = app.get(Settings);
+  app.enableShutdownHooks();
+  await app.listen(port, host);
+
+  const url = await app.getUrl();
+  console.log(
+    `Fodder is running in ${mode} mode at ${url}\n  App          ${url}/app/\n  Back office  ${url}/office\n  API docs     ${url}/docs`,
+  );
+  if (mode !== 'production') await printSampleNumbers(app);
+}

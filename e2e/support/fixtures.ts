@@ -1,0 +1,82 @@
+import { test as base, expect } from '@playwright/test';
+import { ServerProcess } from '../../backend/test/support/server-process';
+import { emptyStorage } from '../../backend/test/support/storage';
+
+export { expect };
+
+/** 11:30 in India on Monday 1 March, which is still Sunday evening in the browser's zone. */
+export const START = '2027-03-01T06:00:00.000Z';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+export const test = base.extend<any, any>({
+  /** The built server, in UTC, on an empty database. One per worker. */
+  runningServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
+    async ({}, provide) => {
+      const storage = await emptyStorage();
+      const server = await ServerProcess.start(storage.settings);
+      await provide(server);
+      await server.stop();
+      await storage.remove();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Its clock is back at START. Move it with `setTime` before opening the app. */
+  server: async ({ runningServer }, provide) => {
+    await runningServer.setTime(START);
+    await provide(runningServer);
+  },
+
+  team: async ({ server }, provide) => provide(await server.newTeam()),
+
+  /**
+   * Opens the web build on a new phone in America/Los_Angeles, whose clock
+   * agrees with the server's, signed in as the actor if there is one.
+   * Pass another page's `context` for a second tab on the same phone.
+   */
+  openApp: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const crashes = [];
+
+    async function newPhone({ language = 'en', ...options }) {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        viewport: PHONE,
+        timezoneId: 'America/Los_Angeles',
+        permissions: ['camera', 'geolocation'],
+        geolocation: { latitude: 22.75, longitude: 72.68, accuracy: 10 },
+        ...options,
+      });
+      contexts.push(context);
+      await context.clock.install({ time: server.now() });
+      if (language)
+        await context.addInitScript(
+          (chosen) => (localStorage.language ??= chosen),
+          language,
+        );
+      return context;
+    }
+
+    await provide(
+      async (actor, path = '/', { context = undefined, ...options } = {}) => {
+        const page = await (context ?? (await newPhone(options))).newPage();
+        page.on('pageerror', (error) => crashes.push(error.stack));
+        if (actor) {
+          await page.goto('/health');
+          await page.evaluate(
+            (session) => (sessionStorage.session = session),
+            JSON.stringify({ token: actor.token, user: actor.user }),
+          );
+        }
+        await page.goto(`/app${path}`);
+        return page;
+      },
+    );
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
