@@ -45,6 +45,11 @@ export class Database implements OnApplicationShutdown {
     return (await this.engine.rows(query)) as Row[];
   }
 
+  /** `rows`, for a scan that may be long: other calls are answered meanwhile. */
+  async longRows<Row>(query: Sql): Promise<Row[]> {
+    return (await this.engine.longRows(query)) as Row[];
+  }
+
   async firstRow<Row>(query: Sql): Promise<Row | undefined> {
     return (await this.rows<Row>(query))[0];
   }

@@ -20,6 +20,7 @@ export interface Engine {
   readonly lockClause?: Sql;
   /** Numbers for counts, sums and flags; epoch milliseconds for instants. */
   rows(query: Sql): Promise<unknown[]>;
+  longRows(query: Sql): Promise<unknown[]>;
   millisecondsBetween(from: Sql, to: Sql): Sql;
   migrating(
     work: (session: MigrationSession) => Promise<unknown>,

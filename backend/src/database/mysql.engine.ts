@@ -54,6 +54,25 @@ function withEpochInstants(rows: Rows): Rows {
   return rows;
 }
 
+function readerPool(url: string, size: number, waitMs = 5000): Pool {
+  return createPool(
+    driverUrl(url, {
+      connectionLimit: String(size),
+      acquireTimeout: String(waitMs),
+      dateStrings: 'true',
+      bigIntAsNumber: 'true',
+      decimalAsNumber: 'true',
+      noControlAfterUse: 'true',
+    }),
+  );
+}
+
+async function read(pool: Pool, query: Sql): Promise<unknown[]> {
+  return withEpochInstants(
+    await pool.execute<Rows>(query.sql, query.values.map(bindable)),
+  );
+}
+
 export class MysqlEngine implements Engine {
   readonly name = 'mysql';
   // So that a read after a row lock sees what the lock's last holder wrote.
@@ -63,25 +82,22 @@ export class MysqlEngine implements Engine {
   readonly client: PrismaClient;
   /** Reads have their own pool, so that they never queue behind waiting writes. */
   private readonly readers: Pool;
+  private readonly longReaders: Pool;
 
   constructor(private readonly url: string) {
     this.client = new PrismaClient({
       adapter: new PrismaMariaDb(driverUrl(url)),
     });
-    this.readers = createPool(
-      driverUrl(url, {
-        dateStrings: 'true',
-        bigIntAsNumber: 'true',
-        decimalAsNumber: 'true',
-        noControlAfterUse: 'true',
-      }),
-    );
+    this.readers = readerPool(url, 10);
+    this.longReaders = readerPool(url, 3, 30_000);
   }
 
-  async rows(query: Sql): Promise<unknown[]> {
-    return withEpochInstants(
-      await this.readers.execute<Rows>(query.sql, query.values.map(bindable)),
-    );
+  rows(query: Sql): Promise<unknown[]> {
+    return read(this.readers, query);
+  }
+
+  longRows(query: Sql): Promise<unknown[]> {
+    return read(this.longReaders, query);
   }
 
   millisecondsBetween(from: Sql, to: Sql): Sql {
@@ -117,6 +133,10 @@ export class MysqlEngine implements Engine {
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.readers.end(), this.client.$disconnect()]);
+    await Promise.all([
+      this.readers.end(),
+      this.longReaders.end(),
+      this.client.$disconnect(),
+    ]);
   }
 }

@@ -8,11 +8,13 @@ import type { PrismaClient } from '../generated/mysql/client';
 import { PrismaClient as SqliteClient } from '../generated/sqlite/client';
 import { type Engine, type MigrationSession, MIGRATIONS_TABLE } from './engine';
 import { raw, sql, type Sql } from './sql';
+import { SqliteThread } from './sqlite-thread';
 
 export const SQLITE_FILE = 'fodder.sqlite';
 
 const PRAGMAS =
   'PRAGMA busy_timeout = 10000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;';
+const READER_PRAGMAS = `${PRAGMAS} PRAGMA query_only = ON; PRAGMA cache_size = -32000;`;
 const STATEMENTS_KEPT = 500;
 
 /**
@@ -49,13 +51,13 @@ export class SqliteEngine implements Engine {
   readonly client: PrismaClient;
   /** Reads have their own connection, so that they never queue behind a write. */
   private readonly reader: Libsql.Database;
+  private readonly thread: SqliteThread;
   private readonly statements = new Map<string, Libsql.Statement>();
 
   constructor(private readonly file: string) {
     this.reader = new Libsql(file);
-    this.reader.exec(
-      `${PRAGMAS} PRAGMA query_only = ON; PRAGMA cache_size = -32000;`,
-    );
+    this.reader.exec(READER_PRAGMAS);
+    this.thread = new SqliteThread(file, READER_PRAGMAS);
     const adapter = new OneConnectionAdapter(
       { url: pathToFileURL(file).href },
       { timestampFormat: 'unixepoch-ms' },
@@ -67,6 +69,10 @@ export class SqliteEngine implements Engine {
     return Promise.resolve(
       this.prepared(query.sql).all(query.values.map(bindable)),
     );
+  }
+
+  longRows(query: Sql): Promise<unknown[]> {
+    return this.thread.rows(query.sql, query.values.map(bindable));
   }
 
   millisecondsBetween(from: Sql, to: Sql): Sql {
@@ -104,6 +110,7 @@ export class SqliteEngine implements Engine {
   }
 
   async close(): Promise<void> {
+    await this.thread.close();
     this.reader.close();
     await this.client.$disconnect();
   }
