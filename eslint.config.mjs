@@ -8,6 +8,7 @@ const tests = [
   '**/test/**',
   '**/*.test.*',
   'e2e/**',
+  'bench/{run.ts,suites/**,support/**}',
   '**/playwright.config.ts',
 ];
 
