@@ -1,4 +1,8 @@
+// A test file named NAME.sqlite.test.ts or NAME.mysql.test.ts is for that engine alone.
+const otherEngine = process.env.TEST_DATABASE_URL ? 'sqlite' : 'mysql';
+
 const server = {
+  testPathIgnorePatterns: [`\\.${otherEngine}\\.test\\.ts$`],
   testEnvironment: 'node',
   moduleNameMapper: { '^#rules/(.*)$': '<rootDir>/rules/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|frontend|.cache)'],

@@ -50,6 +50,7 @@ const STEPS: Record<string, Step> = {
       'frontend/src',
       'frontend/assets',
       'frontend/app.config.ts',
+      'frontend/package.json',
       'rules',
     ],
     output: 'frontend/dist',
@@ -89,11 +90,12 @@ function build(name: string): void {
   )
     return;
 
-  console.log(`Building ${step.title}...`);
+  console.error(`Building ${step.title}...`);
   rmSync(stamp, { force: true });
   const { status } = spawnSync(step.command, {
     shell: true,
-    stdio: 'inherit',
+    // Not to standard output, where `npm pack` prints its result.
+    stdio: ['ignore', process.stderr, process.stderr],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   if (status !== 0) process.exit(status ?? 1);

@@ -1,9 +1,12 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { SwaggerModule } from '@nestjs/swagger';
+import compression from 'compression';
 import { AppModule } from './app.module';
 import { Log } from './config/log';
+import { Settings } from './config/settings';
 import type { Environment } from './config/settings.module';
+import { neverStored, securityHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
 import { requestLog } from './http/request-log';
 import { serveWebApp } from './http/web-app';
@@ -20,10 +23,14 @@ export async function createApp(
       logger: false,
     },
   );
-  app.use(requestLog(app.get(Log)));
+  app.set('trust proxy', app.get(Settings).proxies);
+  app.use(requestLog(app.get(Log)), securityHeaders, compression());
   app.useBodyParser('json', { limit: '256kb' });
   serveWebApp(app);
-  SwaggerModule.setup('docs', app, () => describeApi(app));
+  SwaggerModule.setup('docs', app, () => describeApi(app), {
+    swaggerOptions: { validatorUrl: null },
+  });
+  app.use(neverStored);
   try {
     return await app.init();
   } catch (error) {

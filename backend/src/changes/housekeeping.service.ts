@@ -24,7 +24,7 @@ export class Housekeeping implements OnApplicationBootstrap, OnModuleDestroy {
   onApplicationBootstrap(): void {
     this.timer = setInterval(() => {
       this.sweep().catch((error: unknown) =>
-        this.log.lines.warn(error, 'housekeeping failed'),
+        this.log.lines.warn({ err: error }, 'housekeeping failed'),
       );
     }, EVERY_MS).unref();
   }

@@ -1,9 +1,11 @@
 import type { INestApplication } from '@nestjs/common';
 import { Settings } from '../config/settings';
 import type { Environment } from '../config/settings.module';
+import { SetupError } from '../config/setup-error';
 import { createApp } from '../create-app';
 import { Database } from '../database/database';
 import { SAMPLE_USERS } from '../setup/starting-records';
+import { stopOnSignal } from './stop';
 
 async function printSampleNumbers(app: INestApplication): Promise<void> {
   const phones = Object.values(SAMPLE_USERS).map((user) => user.phone);
@@ -21,8 +23,14 @@ async function printSampleNumbers(app: INestApplication): Promise<void> {
 export async function start(overrides: Environment = {}): Promise<void> {
   const app = await createApp(overrides);
   const { host, port, mode } = app.get(Settings);
-  app.enableShutdownHooks();
-  await app.listen(port, host);
+  // Longer than a proxy's usual 60 s, so that it never reuses a connection as we close it.
+  app.getHttpServer().keepAliveTimeout = 65_000;
+  await app.listen(port, host).catch((error: Error) => {
+    throw new SetupError(
+      `Cannot listen on ${host}:${port} (${error.message}). Choose another PORT or HOST.`,
+    );
+  });
+  stopOnSignal(app);
 
   const url = await app.getUrl();
   console.log(

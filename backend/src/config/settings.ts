@@ -9,6 +9,12 @@ import { type Keys, trialKeys } from './trial-keys';
 export type Mode = 'trial' | 'production' | 'demo';
 
 const MIN_KEY_LENGTH = 32;
+const LOG_LEVELS = ['info', 'warn', 'error'];
+
+/** Where the data is, which is all that a backup needs to know. */
+export function dataDirOf(config: ConfigService): string {
+  return resolve(config.get<string>('DATA_DIR')?.trim() || 'data');
+}
 
 @Injectable()
 export class Settings {
@@ -17,6 +23,8 @@ export class Settings {
   readonly port: number;
   readonly dataDir: string;
   readonly logLevel: string;
+  /** How many proxies stand in front, whose X-Forwarded-For is believed. */
+  readonly proxies: number;
   /** Unset means the embedded SQLite file. */
   readonly databaseUrl?: string;
   readonly adminPhone?: string;
@@ -29,10 +37,10 @@ export class Settings {
     this.mode =
       this.read('NODE_ENV') === 'production' ? 'production' : localMode;
     this.host = this.read('HOST') ?? '127.0.0.1';
-    this.port = this.readPort();
-    this.dataDir = resolve(this.read('DATA_DIR') ?? 'data');
-    this.logLevel =
-      this.read('LOG_LEVEL') ?? (this.mode === 'production' ? 'info' : 'warn');
+    this.port = this.readWhole('PORT', 3000, 65_535);
+    this.proxies = this.readWhole('TRUST_PROXY', 0, 10);
+    this.dataDir = dataDirOf(config);
+    this.logLevel = this.readLogLevel();
     this.databaseUrl = this.readUrl('DATABASE_URL', ['mysql:']);
     this.adminPhone = this.readAdminPhone();
 
@@ -49,11 +57,22 @@ export class Settings {
     return this.config.get<string>(name)?.trim() || undefined;
   }
 
-  private readPort(): number {
-    const port = Number(this.read('PORT') ?? 3000);
-    if (!Number.isInteger(port) || port < 0 || port > 65_535)
-      throw new SetupError('PORT must be a whole number up to 65535.');
-    return port;
+  private readWhole(name: string, fallback: number, max: number): number {
+    const value = Number(this.read(name) ?? fallback);
+    if (!Number.isInteger(value) || value < 0 || value > max)
+      throw new SetupError(`${name} must be a whole number from 0 to ${max}.`);
+    return value;
+  }
+
+  private readLogLevel(): string {
+    // In a trial, a line for every poll would bury the sign-in codes.
+    const level =
+      this.read('LOG_LEVEL') ?? (this.mode === 'production' ? 'info' : 'warn');
+    if (!LOG_LEVELS.includes(level))
+      throw new SetupError(
+        `LOG_LEVEL must be one of: ${LOG_LEVELS.join(', ')}.`,
+      );
+    return level;
   }
 
   private readUrl(name: string, protocols: string[]): string | undefined {

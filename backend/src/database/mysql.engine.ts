@@ -24,6 +24,7 @@ function driverUrl(
     connectionLimit: '10',
     acquireTimeout: '5000',
     prepareCacheLength: '200',
+    logParam: 'false',
     collation: 'utf8mb4_bin',
     // MySQL 8.4 needs this without TLS, and it is safe on loopback alone.
     allowPublicKeyRetrieval: String(LOOPBACK_HOSTS.includes(url.hostname)),

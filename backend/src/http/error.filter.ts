@@ -7,6 +7,7 @@ import {
 import type { Response } from 'express';
 import type { ApiErrorCode } from '#rules/errors';
 import { Log } from '../config/log';
+import { isStorageFailure } from '../database/errors';
 import { ApiError, invalidInput } from './api-error';
 import { REQUEST_ID } from './request-log';
 
@@ -20,6 +21,7 @@ const CODE_BY_STATUS: Record<number, ApiErrorCode> = {
 /** Nest and Express's parsers raise errors of their own, with a status. */
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isStorageFailure(error)) return new ApiError('unavailable');
   const status =
     error instanceof HttpException
       ? error.getStatus()

@@ -6,6 +6,7 @@ import {
   ApiExtraModels,
   getSchemaPath,
 } from '@nestjs/swagger';
+import { uploadRoom } from './upload-room';
 
 /** A multipart route with one `file`, held in memory, beside the given text fields. */
 export function TakesFile(
@@ -19,6 +20,7 @@ export function TakesFile(
   };
   return applyDecorators(
     UseInterceptors(
+      uploadRoom(maxBytes),
       FileInterceptor('file', {
         limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 1024 },
       }),

@@ -6,7 +6,7 @@ import { Settings } from '../config/settings';
 
 export const PHOTOS_FOLDER = 'photos';
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and has no need to.
   if (process.platform === 'win32') return;
   const folder = await open(path);
@@ -31,12 +31,8 @@ export class PhotoStore {
       await Promise.all([this.root, dirname(this.root)].map(syncFolder));
   }
 
-  /** A browser may keep it, but must ask again, since the next user may be another. */
   send(storageKey: string, response: Response): void {
-    response.sendFile(storageKey, {
-      root: this.root,
-      headers: { 'Cache-Control': 'private, no-cache' },
-    });
+    response.sendFile(storageKey, { root: this.root, cacheControl: false });
   }
 
   remove(storageKey: string): Promise<void> {

@@ -12,6 +12,11 @@ export class Actor {
     this.id = user?.id;
   }
 
+  /** The same session, at another server's address. */
+  at({ url }) {
+    return new Actor(url, this.token, this.user);
+  }
+
   call(method, path) {
     const call = request(this.url)[method](path);
     return this.token ? call.auth(this.token, { type: 'bearer' }) : call;

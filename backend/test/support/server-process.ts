@@ -1,10 +1,25 @@
-import { fork } from 'node:child_process';
+import { execFile, fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ADMIN_PHONE, Programme } from './programme';
 
 const CLI = join(__dirname, '../../../dist/backend/src/cli.js');
+
+/** Runs the built command to its end. */
+export function fodder(
+  words,
+  settings,
+): Promise<{ status: number; text: string }> {
+  return new Promise((resolve) => {
+    const child = execFile(
+      process.execPath,
+      [CLI, ...words],
+      { env: { ...process.env, ...settings }, timeout: 50_000 },
+      (_, out, err) => resolve({ status: child.exitCode, text: out + err }),
+    );
+  });
+}
 
 /** The built server as an operator runs it, in a process of its own. */
 export class ServerProcess extends Programme {
@@ -19,8 +34,9 @@ export class ServerProcess extends Programme {
     super(url);
   }
 
-  static async start(settings) {
-    const child = fork(CLI, ['start'], {
+  static async start(settings, { command = CLI, cwd = undefined } = {}) {
+    const child = fork(command, ['start'], {
+      cwd,
       env: { ...process.env, TZ: 'UTC', ADMIN_PHONE, ...settings },
       execArgv: ['--require', join(__dirname, 'set-clock.js')],
       silent: true,
@@ -62,7 +78,7 @@ export class ServerProcess extends Programme {
   }
 }
 
-async function printed(child, output, pattern, from = 0) {
+export async function printed(child, output, pattern, from = 0) {
   for (
     const deadline = Date.now() + 60_000;
     Date.now() < deadline;

@@ -1,3 +1,6 @@
+-- User and Shed refer to each other.
+SET FOREIGN_KEY_CHECKS = 0;
+
 CREATE TABLE IF NOT EXISTS `Installation` (
   `id` INTEGER NOT NULL,
   `mode` VARCHAR(16) NOT NULL,
@@ -62,7 +65,8 @@ CREATE TABLE IF NOT EXISTS `User` (
   UNIQUE INDEX `User_phone_key` (`phone`),
   INDEX `User_shedId_idx` (`shedId`),
   INDEX `User_role_name_idx` (`role`, `name`),
-  INDEX `User_name_idx` (`name`)
+  INDEX `User_name_idx` (`name`),
+  CONSTRAINT `User_shedId_fkey` FOREIGN KEY (`shedId`) REFERENCES `Shed` (`id`) ON DELETE SET NULL ON UPDATE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARACTER SET utf8mb4 COLLATE utf8mb4_bin;
 
 CREATE TABLE IF NOT EXISTS `Session` (
@@ -143,4 +147,4 @@ CREATE TABLE IF NOT EXISTS `VehicleChoice` (
   CONSTRAINT `VehicleChoice_vehicleId_fkey` FOREIGN KEY (`vehicleId`) REFERENCES `Vehicle` (`id`) ON DELETE RESTRICT ON UPDATE CASCADE
 ) ENGINE = InnoDB DEFAULT CHARACTER SET utf8mb4 COLLATE utf8mb4_bin;
 
-ALTER TABLE `User` ADD CONSTRAINT `User_shedId_fkey` FOREIGN KEY (`shedId`) REFERENCES `Shed` (`id`) ON DELETE SET NULL ON UPDATE CASCADE;
+SET FOREIGN_KEY_CHECKS = 1;
