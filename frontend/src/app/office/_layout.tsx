@@ -1,1 +1,3 @@
-export { Slot as default } from 'expo-router';
+import { officeRoute } from '@/components/office/officeRoute';
+
+export default officeRoute('OfficeShell');
