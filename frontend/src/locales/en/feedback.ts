@@ -1,1 +1,1 @@
-export const feedback = {};
+export const feedback = { askAboutThis: 'Ask about this' };

@@ -1,3 +1,3 @@
 import type { feedback as en } from '../en/feedback';
 
-export const feedback: typeof en = {};
+export const feedback: typeof en = { askAboutThis: 'આ વિશે પૂછો' };
