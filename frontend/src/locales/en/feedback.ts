@@ -1,1 +1,8 @@
-export const feedback = { askAboutThis: 'Ask about this' };
+export const feedback = {
+  askAboutThis: 'Ask about this',
+  enquiries: {
+    title: 'Enquiries',
+    waiting: 'Enquiries to answer: {{count}}',
+    oldest: 'Oldest: {{age}}',
+  },
+};

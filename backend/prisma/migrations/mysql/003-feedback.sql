@@ -1,0 +1,61 @@
+CREATE TABLE IF NOT EXISTS `FeedbackCounter` (
+  `id` INTEGER NOT NULL,
+  `last` INTEGER NOT NULL,
+  PRIMARY KEY (`id`)
+) ENGINE = InnoDB DEFAULT CHARACTER SET utf8mb4 COLLATE utf8mb4_bin;
+
+CREATE TABLE IF NOT EXISTS `Feedback` (
+  `id` VARCHAR(26) NOT NULL,
+  `reference` VARCHAR(16) NOT NULL,
+  `activityId` VARCHAR(26) NOT NULL,
+  `userId` VARCHAR(26),
+  `role` ENUM('cowshed', 'supervisor', 'vendor', 'admin'),
+  `phone` VARCHAR(13),
+  `language` ENUM('en', 'gu') NOT NULL,
+  `routedShedId` VARCHAR(26),
+  `kind` ENUM('bug', 'enquiry') NOT NULL,
+  `topic` VARCHAR(24) NOT NULL,
+  `severity` ENUM('blocking', 'slowing', 'minor'),
+  `subject` VARCHAR(120) NOT NULL,
+  `message` TEXT NOT NULL,
+  `appVersion` VARCHAR(40) NOT NULL,
+  `screenshotKey` VARCHAR(64),
+  `diagnostics` TEXT,
+  `requestId` VARCHAR(26),
+  `deliveryId` VARCHAR(26),
+  `status` ENUM('open', 'answered', 'closed') NOT NULL,
+  `unread` BOOLEAN NOT NULL DEFAULT false,
+  `helpful` BOOLEAN,
+  `assigneeId` VARCHAR(26),
+  `duplicateOfId` VARCHAR(26),
+  `occurredAt` DATETIME(3),
+  `createdAt` DATETIME(3) NOT NULL,
+  `openedAt` DATETIME(3) NOT NULL,
+  `firstReplyAt` DATETIME(3),
+  `closedAt` DATETIME(3),
+  PRIMARY KEY (`id`),
+  UNIQUE INDEX `Feedback_reference_key` (`reference`),
+  UNIQUE INDEX `Feedback_activityId_key` (`activityId`),
+  INDEX `Feedback_userId_activityId_idx` (`userId`, `activityId`),
+  INDEX `Feedback_routedShedId_status_idx` (`routedShedId`, `status`),
+  INDEX `Feedback_status_activityId_idx` (`status`, `activityId`),
+  INDEX `Feedback_status_openedAt_idx` (`status`, `openedAt`),
+  INDEX `Feedback_phone_idx` (`phone`),
+  INDEX `Feedback_duplicateOfId_idx` (`duplicateOfId`),
+  INDEX `Feedback_createdAt_kind_appVersion_topic_idx` (`createdAt`, `kind`, `appVersion`, `topic`),
+  INDEX `Feedback_firstReplyAt_createdAt_idx` (`firstReplyAt`, `createdAt`),
+  INDEX `Feedback_closedAt_createdAt_idx` (`closedAt`, `createdAt`)
+) ENGINE = InnoDB DEFAULT CHARACTER SET utf8mb4 COLLATE utf8mb4_bin;
+
+CREATE TABLE IF NOT EXISTS `FeedbackReply` (
+  `id` VARCHAR(26) NOT NULL,
+  `feedbackId` VARCHAR(26) NOT NULL,
+  `authorId` VARCHAR(26) NOT NULL,
+  `authorRole` ENUM('cowshed', 'supervisor', 'vendor', 'admin') NOT NULL,
+  `message` TEXT NOT NULL,
+  `internal` BOOLEAN NOT NULL,
+  `createdAt` DATETIME(3) NOT NULL,
+  PRIMARY KEY (`id`),
+  INDEX `FeedbackReply_feedbackId_id_idx` (`feedbackId`, `id`),
+  CONSTRAINT `FeedbackReply_feedbackId_fkey` FOREIGN KEY (`feedbackId`) REFERENCES `Feedback` (`id`) ON DELETE RESTRICT ON UPDATE CASCADE
+) ENGINE = InnoDB DEFAULT CHARACTER SET utf8mb4 COLLATE utf8mb4_bin;
