@@ -1,0 +1,1 @@
+export { DrawnMap as MapPicture } from './DrawnMap';
