@@ -9,6 +9,8 @@ import { Text } from './Text';
 interface ConfirmProps extends DialogProps {
   message?: string;
   confirmLabel: string;
+  /** For a dialog in which "Cancel" would read as the action itself. */
+  closeLabel?: string;
   onConfirm: () => void;
   danger?: boolean;
   busy?: boolean;
@@ -18,6 +20,7 @@ interface ConfirmProps extends DialogProps {
 export function Confirm({
   message,
   confirmLabel,
+  closeLabel,
   onConfirm,
   danger,
   busy,
@@ -39,7 +42,7 @@ export function Confirm({
           onPress={onConfirm}
         />
         <Button
-          label={t('common.cancel')}
+          label={closeLabel ?? t('common.cancel')}
           variant="plain"
           onPress={dialog.onClose}
         />

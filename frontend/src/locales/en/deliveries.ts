@@ -1,1 +1,51 @@
-export const deliveries = {};
+import type { EventType } from '#rules/enums';
+
+export const deliveries = {
+  day: 'Day',
+  ordered: 'Ordered',
+  received: 'Received',
+  accepted: 'Accepted',
+  receivedAmount: 'Received {{quantity}}',
+  reason: 'Reason',
+  note: 'Note',
+  comment: 'Comment',
+  call: 'Call {{name}}',
+  cannotCall: 'This device cannot make calls. The number is {{phone}}.',
+  needsConnection: 'You are offline. This needs a connection.',
+  code: {
+    warning: 'Give this only after unloading',
+    show: 'Show code',
+    hide: 'Hide code',
+  },
+  cancel: {
+    title_one: 'Cancel this delivery?',
+    title_other: 'Cancel {{count}} deliveries?',
+    message: 'The shed and the vendor will be told. This cannot be undone.',
+    confirm_one: 'Cancel delivery',
+    confirm_other: 'Cancel {{count}} deliveries',
+  },
+  timeline: {
+    title: 'Timeline',
+    vendor: 'Vendor: {{name}}',
+    sentLater: '{{done}} (sent {{sent}})',
+  },
+  event: {
+    request_created: 'Request sent',
+    request_edited: 'Request edited',
+    request_withdrawn: 'Request withdrawn',
+    request_approved: 'Request approved',
+    request_rejected: 'Request rejected',
+    request_completed: 'Request completed',
+    vendor_changed: 'Vendor changed',
+    started: 'Loading started',
+    departed: 'Vehicle set out',
+    photo_taken: 'Photo taken',
+    wrong_code: 'Wrong code entered',
+    locked: 'Locked after wrong codes',
+    code_reset: 'Lock reset',
+    delivered: 'Handed over with the code',
+    verified: 'Proof verified',
+    flagged: 'Proof flagged',
+    cancelled: 'Delivery cancelled',
+  } satisfies Record<EventType, string>,
+};

@@ -1,3 +1,51 @@
 import type { deliveries as en } from '../en/deliveries';
 
-export const deliveries: typeof en = {};
+export const deliveries: typeof en = {
+  day: 'દિવસ',
+  ordered: 'મંગાવેલ',
+  received: 'મળેલ',
+  accepted: 'માન્ય રાખેલ',
+  receivedAmount: 'મળેલ જથ્થો {{quantity}}',
+  reason: 'કારણ',
+  note: 'નોંધ',
+  comment: 'વિગત',
+  call: '{{name}} ને ફોન કરો',
+  cannotCall: 'આમાંથી ફોન થઈ શકતો નથી. નંબર {{phone}} છે.',
+  needsConnection: 'નેટ બંધ છે. આ કામ માટે નેટ જોઈશે.',
+  code: {
+    warning: 'માલ ઊતરી જાય પછી જ આ કોડ આપો',
+    show: 'કોડ બતાવો',
+    hide: 'કોડ છુપાવો',
+  },
+  cancel: {
+    title_one: 'આ ડિલિવરી રદ કરવી છે?',
+    title_other: '{{count}} ડિલિવરી રદ કરવી છે?',
+    message: 'ગૌશાળા અને વિક્રેતાને જાણ થશે. પછી આ બદલી શકાશે નહીં.',
+    confirm_one: 'ડિલિવરી રદ કરો',
+    confirm_other: '{{count}} ડિલિવરી રદ કરો',
+  },
+  timeline: {
+    title: 'ક્યારે શું થયું',
+    vendor: 'વિક્રેતા: {{name}}',
+    sentLater: '{{done}} (મોકલ્યું {{sent}})',
+  },
+  event: {
+    request_created: 'વિનંતી મોકલી',
+    request_edited: 'વિનંતીમાં ફેરફાર કર્યો',
+    request_withdrawn: 'વિનંતી પાછી ખેંચી',
+    request_approved: 'વિનંતી મંજૂર થઈ',
+    request_rejected: 'વિનંતી નામંજૂર થઈ',
+    request_completed: 'વિનંતી પૂરી થઈ',
+    vendor_changed: 'વિક્રેતા બદલ્યા',
+    started: 'માલ ભરવાનું શરૂ કર્યું',
+    departed: 'વાહન નીકળ્યું',
+    photo_taken: 'ફોટો પાડ્યો',
+    wrong_code: 'ખોટો કોડ નાખ્યો',
+    locked: 'ખોટા કોડથી લૉક થઈ',
+    code_reset: 'લૉક ખોલ્યું',
+    delivered: 'કોડ લઈને માલ સોંપ્યો',
+    verified: 'પુરાવો ચકાસ્યો',
+    flagged: 'પુરાવા સામે વાંધો લીધો',
+    cancelled: 'ડિલિવરી રદ થઈ',
+  },
+};
