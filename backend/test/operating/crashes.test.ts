@@ -45,13 +45,11 @@ test(
         team.keeper.at(server).post('/requests', body),
       );
       await untilAnswered(() =>
-        team.supervisor
-          .at(server)
-          .post(`/requests/${id}/decision`, {
-            decision: 'approve',
-            vendorId: team.vendor.id,
-            version,
-          }),
+        team.supervisor.at(server).post(`/requests/${id}/decision`, {
+          decision: 'approve',
+          vendorId: team.vendor.id,
+          version,
+        }),
       );
       acknowledged.requests.push(id);
     }
