@@ -39,6 +39,11 @@ class OneConnectionAdapter extends PrismaLibSql {
   }
 }
 
+interface Prepared {
+  statement: Libsql.Statement;
+  columns: string[];
+}
+
 function bindable(value: unknown): unknown {
   return value instanceof Date || typeof value === 'boolean'
     ? Number(value)
@@ -52,7 +57,7 @@ export class SqliteEngine implements Engine {
   /** Reads have their own connection, so that they never queue behind a write. */
   private readonly reader: Libsql.Database;
   private readonly thread: SqliteThread;
-  private readonly statements = new Map<string, Libsql.Statement>();
+  private readonly statements = new Map<string, Prepared>();
 
   constructor(private readonly file: string) {
     this.reader = new Libsql(file);
@@ -66,8 +71,15 @@ export class SqliteEngine implements Engine {
   }
 
   rows(query: Sql): Promise<unknown[]> {
+    const { statement, columns } = this.prepared(query.sql);
+    const rows = statement.all(query.values.map(bindable)) as unknown[][];
+    // The driver is slower at building objects than JavaScript is.
     return Promise.resolve(
-      this.prepared(query.sql).all(query.values.map(bindable)),
+      rows.map((values) => {
+        const row: Record<string, unknown> = {};
+        columns.forEach((name, index) => (row[name] = values[index]));
+        return row;
+      }),
     );
   }
 
@@ -115,13 +127,17 @@ export class SqliteEngine implements Engine {
     await this.client.$disconnect();
   }
 
-  private prepared(text: string): Libsql.Statement {
-    let statement = this.statements.get(text);
-    if (!statement) {
+  private prepared(text: string): Prepared {
+    let prepared = this.statements.get(text);
+    if (!prepared) {
       if (this.statements.size >= STATEMENTS_KEPT) this.statements.clear();
-      statement = this.reader.prepare(text);
-      this.statements.set(text, statement);
+      const statement = this.reader.prepare(text).raw();
+      prepared = {
+        statement,
+        columns: statement.columns().map(({ name }) => name),
+      };
+      this.statements.set(text, prepared);
     }
-    return statement;
+    return prepared;
   }
 }

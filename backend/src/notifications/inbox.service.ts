@@ -4,12 +4,13 @@ import type { Caller } from '../access/caller';
 import { Changes } from '../changes/changes.service';
 import { Database } from '../database/database';
 import { readPage } from '../database/paging';
-import { type EpochMs, isoOf, sql } from '../database/sql';
+import { type EpochMs, isoOf, sql, type Sql } from '../database/sql';
 import { ApiError, found } from '../http/api-error';
 import type {
   InboxPage,
   InboxQuery,
   NotificationDto,
+  UnreadDto,
 } from './dto/notification.dto';
 import { type Facts, type TemplateName, wordNotification } from './wording';
 
@@ -23,7 +24,12 @@ interface NotificationRow {
   createdAt: EpochMs;
 }
 
-const SELECT = sql`SELECT id, userId, template, refId, facts, isRead, createdAt FROM Notification`;
+const COLUMNS = sql`id, userId, template, refId, facts, isRead, createdAt`;
+
+/** Stops at 100, so that an inbox that nobody reads costs no more to poll. */
+function unreadCount({ id }: Caller): Sql {
+  return sql`(SELECT COUNT(*) FROM (SELECT 1 FROM Notification WHERE userId = ${id} AND isRead = 0 LIMIT 100) AS capped) AS unread`;
+}
 
 function toNotification(
   row: NotificationRow,
@@ -55,34 +61,36 @@ export class InboxService {
   ) {}
 
   async list(caller: Caller, query: InboxQuery): Promise<InboxPage> {
-    const [page, unread] = await Promise.all([
-      readPage(
-        this.db,
-        {
-          select: SELECT,
-          where: sql`userId = ${caller.id}`,
-          keys: [['id', 'id']],
-          descending: true,
-        },
-        query,
-        (row: NotificationRow) =>
-          toNotification(row, query.language ?? caller.language),
-      ),
-      this.countUnread(caller),
-    ]);
+    // The count rides on each row, since every phone polls this and a second query is dear.
+    let unread = 0;
+    const page = await readPage(
+      this.db,
+      {
+        select: sql`SELECT ${COLUMNS}, ${unreadCount(caller)} FROM Notification`,
+        where: sql`userId = ${caller.id}`,
+        keys: [['id', 'id']],
+        descending: true,
+      },
+      query,
+      (row: NotificationRow & UnreadDto) => {
+        unread = row.unread;
+        return toNotification(row, query.language ?? caller.language);
+      },
+    );
     return { ...page, unread };
   }
 
-  /** Stops at 100, so that an inbox that nobody reads costs no more to poll. */
-  async countUnread(caller: Caller): Promise<number> {
-    const row = await this.db.firstRow<{ unread: number }>(sql`
-      SELECT COUNT(*) AS unread FROM (SELECT 1 FROM Notification WHERE userId = ${caller.id} AND isRead = 0 LIMIT 100) AS capped`);
-    return found(row).unread;
+  async countUnread(caller: Caller): Promise<UnreadDto> {
+    return found(
+      await this.db.firstRow<UnreadDto>(sql`SELECT ${unreadCount(caller)}`),
+    );
   }
 
   async markRead(caller: Caller, id: string): Promise<NotificationDto> {
     const row = found(
-      await this.db.firstRow<NotificationRow>(sql`${SELECT} WHERE id = ${id}`),
+      await this.db.firstRow<NotificationRow>(
+        sql`SELECT ${COLUMNS} FROM Notification WHERE id = ${id}`,
+      ),
     );
     if (row.userId !== caller.id) throw new ApiError('forbidden');
     await this.markReadWhere(caller, { id });

@@ -27,7 +27,7 @@ export class NotificationsController {
   @HttpCode(200)
   async markAllRead(@CurrentCaller() caller: Caller): Promise<UnreadDto> {
     await this.inbox.markReadWhere(caller, {});
-    return { unread: await this.inbox.countUnread(caller) };
+    return this.inbox.countUnread(caller);
   }
 
   @ForOwnAccount('Mark one as read')
