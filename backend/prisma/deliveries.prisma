@@ -79,7 +79,8 @@ model FodderRequest {
   @@index([status, id])
   @@index([fodderTypeId, status])
   @@index([vendorId])
-  @@index([decidedAt])
+  @@index([decidedAt, status, createdAt])
+  @@index([supervisorId, decidedAt])
 }
 
 model Delivery {
@@ -141,6 +142,9 @@ model Delivery {
   @@index([vendorId, status, scheduledDate])
   @@index([status, scheduledDate])
   @@index([scheduledDate])
+  @@index([villageSetId, scheduledDate])
+  // Holds all that the figures read, so that a year's are summed without the table.
+  @@index([scheduledDate, status, unit, quantityMilli, receivedMilli, acceptedMilli, deliveredDay, warningBits, everFlagged, fodderTypeId, deliveredAt, firstReviewedAt, trustedPhotoDay, cancelReason, cancelledDay], map: "Delivery_figures_idx")
 }
 
 /// The shed's copy of a code, encrypted. It exists while the delivery is open.

@@ -1,4 +1,27 @@
 import { Module } from '@nestjs/common';
+import { DeliveriesModule } from '../deliveries/deliveries.module';
+import { AnalyticsController } from './analytics.controller';
+import { Breakdowns } from './breakdowns.service';
+import { Dashboards } from './dashboards/dashboards.service';
+import { ShedDashboard } from './dashboards/shed-dashboard.service';
+import { VendorDashboard } from './dashboards/vendor-dashboard.service';
+import { Workload } from './dashboards/workload.service';
+import { DrillDowns } from './drill-downs.service';
+import { Places } from './places.service';
+import { Summaries } from './summaries.service';
 
-@Module({})
+@Module({
+  imports: [DeliveriesModule],
+  controllers: [AnalyticsController],
+  providers: [
+    Breakdowns,
+    Dashboards,
+    DrillDowns,
+    Places,
+    ShedDashboard,
+    Summaries,
+    VendorDashboard,
+    Workload,
+  ],
+})
 export class AnalyticsModule {}

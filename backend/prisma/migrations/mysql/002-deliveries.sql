@@ -27,7 +27,8 @@ CREATE TABLE IF NOT EXISTS `FodderRequest` (
   INDEX `FodderRequest_status_id_idx` (`status`, `id`),
   INDEX `FodderRequest_fodderTypeId_status_idx` (`fodderTypeId`, `status`),
   INDEX `FodderRequest_vendorId_idx` (`vendorId`),
-  INDEX `FodderRequest_decidedAt_idx` (`decidedAt`),
+  INDEX `FodderRequest_decidedAt_status_createdAt_idx` (`decidedAt`, `status`, `createdAt`),
+  INDEX `FodderRequest_supervisorId_decidedAt_idx` (`supervisorId`, `decidedAt`),
   CONSTRAINT `FodderRequest_shedId_supervisorId_fkey` FOREIGN KEY (`shedId`, `supervisorId`) REFERENCES `Shed` (`id`, `supervisorId`) ON DELETE RESTRICT ON UPDATE CASCADE,
   CONSTRAINT `FodderRequest_fodderTypeId_fkey` FOREIGN KEY (`fodderTypeId`) REFERENCES `FodderType` (`id`) ON DELETE RESTRICT ON UPDATE CASCADE,
   CONSTRAINT `FodderRequest_vendorId_fkey` FOREIGN KEY (`vendorId`) REFERENCES `User` (`id`) ON DELETE SET NULL ON UPDATE CASCADE
@@ -80,6 +81,8 @@ CREATE TABLE IF NOT EXISTS `Delivery` (
   INDEX `Delivery_vendorId_status_scheduledDate_idx` (`vendorId`, `status`, `scheduledDate`),
   INDEX `Delivery_status_scheduledDate_idx` (`status`, `scheduledDate`),
   INDEX `Delivery_scheduledDate_idx` (`scheduledDate`),
+  INDEX `Delivery_villageSetId_scheduledDate_idx` (`villageSetId`, `scheduledDate`),
+  INDEX `Delivery_figures_idx` (`scheduledDate`, `status`, `unit`, `quantityMilli`, `receivedMilli`, `acceptedMilli`, `deliveredDay`, `warningBits`, `everFlagged`, `fodderTypeId`, `deliveredAt`, `firstReviewedAt`, `trustedPhotoDay`, `cancelReason`, `cancelledDay`),
   CONSTRAINT `Delivery_requestId_fkey` FOREIGN KEY (`requestId`) REFERENCES `FodderRequest` (`id`) ON DELETE RESTRICT ON UPDATE CASCADE,
   CONSTRAINT `Delivery_shedId_supervisorId_fkey` FOREIGN KEY (`shedId`, `supervisorId`) REFERENCES `Shed` (`id`, `supervisorId`) ON DELETE RESTRICT ON UPDATE CASCADE,
   CONSTRAINT `Delivery_vendorId_fkey` FOREIGN KEY (`vendorId`) REFERENCES `User` (`id`) ON DELETE RESTRICT ON UPDATE CASCADE

@@ -31,7 +31,8 @@ CREATE INDEX "FodderRequest_supervisorId_status_id_idx" ON "FodderRequest" ("sup
 CREATE INDEX "FodderRequest_status_id_idx" ON "FodderRequest" ("status", "id");
 CREATE INDEX "FodderRequest_fodderTypeId_status_idx" ON "FodderRequest" ("fodderTypeId", "status");
 CREATE INDEX "FodderRequest_vendorId_idx" ON "FodderRequest" ("vendorId");
-CREATE INDEX "FodderRequest_decidedAt_idx" ON "FodderRequest" ("decidedAt");
+CREATE INDEX "FodderRequest_decidedAt_status_createdAt_idx" ON "FodderRequest" ("decidedAt", "status", "createdAt");
+CREATE INDEX "FodderRequest_supervisorId_decidedAt_idx" ON "FodderRequest" ("supervisorId", "decidedAt");
 
 CREATE TABLE "Delivery" (
   "id" TEXT NOT NULL,
@@ -84,6 +85,8 @@ CREATE INDEX "Delivery_vendorId_scheduledDate_idx" ON "Delivery" ("vendorId", "s
 CREATE INDEX "Delivery_vendorId_status_scheduledDate_idx" ON "Delivery" ("vendorId", "status", "scheduledDate");
 CREATE INDEX "Delivery_status_scheduledDate_idx" ON "Delivery" ("status", "scheduledDate");
 CREATE INDEX "Delivery_scheduledDate_idx" ON "Delivery" ("scheduledDate");
+CREATE INDEX "Delivery_villageSetId_scheduledDate_idx" ON "Delivery" ("villageSetId", "scheduledDate");
+CREATE INDEX "Delivery_figures_idx" ON "Delivery" ("scheduledDate", "status", "unit", "quantityMilli", "receivedMilli", "acceptedMilli", "deliveredDay", "warningBits", "everFlagged", "fodderTypeId", "deliveredAt", "firstReviewedAt", "trustedPhotoDay", "cancelReason", "cancelledDay");
 
 CREATE TABLE "DeliveryCode" (
   "deliveryId" TEXT NOT NULL,
