@@ -1,1 +1,17 @@
-export const directory = {};
+export const directory = {
+  shed: 'Cow shed',
+  code: 'Shed code',
+  capacity: 'Capacity',
+  cattle: 'Cattle',
+  villages: 'Villages',
+  closed: 'No longer in use',
+  history: 'Delivery history',
+  noDeliveries: 'No deliveries yet',
+  noDeliveriesHint: 'They show here from their delivery day on.',
+  records: 'Requests or deliveries',
+  jurisdiction: 'Jurisdiction',
+  shedSummary: '{{code}} · cattle: {{cattle, number}}',
+  noShedsInVillage: 'No shed of yours serves this village.',
+  noVillages: 'No villages yet',
+  noVillagesHint: 'Ask the administrator to assign your villages and sheds.',
+};

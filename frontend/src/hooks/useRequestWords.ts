@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { multiplyQuantity } from '#rules/quantities';
+import type { RequestFields } from '#rules/requests';
+import { deliveryDates, type Schedule } from '#rules/schedule';
+import { useFormat } from './useFormat';
+
+interface RequestWords {
+  /** "Weekly", or a custom schedule's weekdays. */
+  frequency: (schedule: Schedule) => string;
+  /** "2 Mar to 8 Mar" */
+  period: (schedule: Schedule) => string;
+  /** "50 kg x 4 deliveries = 200 kg" */
+  total: (request: RequestFields) => string;
+}
+
+export function useRequestWords(): RequestWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return {
+    frequency: ({ frequency, customDays = [] }) =>
+      frequency === 'custom'
+        ? t('requests.everyWeekday', {
+            days: customDays.map(format.weekday).join(', '),
+          })
+        : t(`status.frequency.${frequency}`),
+    period: ({ startDate, endDate }) =>
+      startDate === endDate
+        ? format.day(startDate, { weekday: true })
+        : t('requests.period', {
+            from: format.day(startDate),
+            to: format.day(endDate),
+          }),
+    total: (request) => {
+      const { quantity, unit } = request;
+      const count = deliveryDates(request).length;
+      return t('requests.total', {
+        count,
+        each: format.quantity(quantity, unit),
+        total: format.quantity(multiplyQuantity(quantity, count), unit),
+      });
+    },
+  };
+}
