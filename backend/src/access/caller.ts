@@ -2,6 +2,7 @@ import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { Request } from 'express';
 import type { Language, Role } from '#rules/enums';
 import { invalidInput } from '../http/api-error';
+import { refuseUnsafeBody } from '../http/input.pipe';
 
 /** A POST that came with an Idempotency-Key. */
 export interface KeyedCall {
@@ -30,6 +31,8 @@ export const CurrentCaller = createParamDecorator(
     if (key === undefined) return caller;
     if (!/^[ -~]{1,128}$/.test(key))
       throw invalidInput({ 'Idempotency-Key': 'invalid' });
+    // The body is fingerprinted also on a route that takes none, where no pipe sees it.
+    refuseUnsafeBody(request.body);
     return {
       ...caller,
       keyedCall: {

@@ -3,7 +3,7 @@ import {
   type ValidationError,
   ValidationPipe,
 } from '@nestjs/common';
-import type { FieldProblem, FieldProblems } from '#rules/errors';
+import type { FieldProblem } from '#rules/errors';
 import { invalidInput } from './api-error';
 
 const MAX_NESTING = 8;
@@ -34,6 +34,11 @@ function isUnsafe(value: unknown, depth = 0): boolean {
   );
 }
 
+export function refuseUnsafeBody(body: unknown): void {
+  if (Array.isArray(body) || isUnsafe(body))
+    throw invalidInput({ body: 'invalid' });
+}
+
 /** The one strict pipe: unknown fields are refused, and each problem names its field. */
 export class InputPipe extends ValidationPipe {
   constructor() {
@@ -43,9 +48,7 @@ export class InputPipe extends ValidationPipe {
       forbidNonWhitelisted: true,
       exceptionFactory: (errors) =>
         invalidInput(
-          Object.fromEntries(
-            problemsOf(errors).slice(0, MAX_PROBLEMS),
-          ) satisfies FieldProblems,
+          Object.fromEntries(problemsOf(errors).slice(0, MAX_PROBLEMS)),
         ),
     });
   }
@@ -54,8 +57,7 @@ export class InputPipe extends ValidationPipe {
     value: unknown,
     metadata: ArgumentMetadata,
   ): Promise<unknown> {
-    if (metadata.type === 'body' && (Array.isArray(value) || isUnsafe(value)))
-      throw invalidInput({ body: 'invalid' });
+    if (metadata.type === 'body') refuseUnsafeBody(value);
     return super.transform(value, metadata);
   }
 }

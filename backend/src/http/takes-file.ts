@@ -8,6 +8,14 @@ import {
 } from '@nestjs/swagger';
 import { uploadRoom } from './upload-room';
 
+const FORM_LIMITS = {
+  files: 1,
+  fields: 20,
+  fieldSize: 1024,
+  fieldNameSize: 64,
+  fieldNestingDepth: 0,
+};
+
 /** A multipart route with one `file`, held in memory, beside the given text fields. */
 export function TakesFile(
   maxBytes: number,
@@ -22,7 +30,7 @@ export function TakesFile(
     UseInterceptors(
       uploadRoom(maxBytes),
       FileInterceptor('file', {
-        limits: { fileSize: maxBytes, files: 1, fields: 20, fieldSize: 1024 },
+        limits: { ...FORM_LIMITS, fileSize: maxBytes },
       }),
     ),
     ApiConsumes('multipart/form-data'),

@@ -8,7 +8,7 @@ import { createConnection } from 'mariadb';
 export const MYSQL_URL = process.env.TEST_DATABASE_URL;
 
 export async function onMysql(statement, database = 'information_schema') {
-  const url = new URL(`/${database}`, MYSQL_URL).href;
+  const url = new URL(`/${database}?multipleStatements=true`, MYSQL_URL).href;
   const connection = await createConnection(url.replace(/^mysql:/, 'mariadb:'));
   return connection.query(statement).finally(() => connection.end());
 }
