@@ -1,0 +1,4 @@
+// Background tasks are defined before any screen: the system may start the app
+// only to run one.
+import '@/services/tracking/backgroundTask';
+import 'expo-router/entry';
