@@ -15,12 +15,19 @@ export function useCodeCheck(): ApiAction<CodeCheck, void> {
   return useApiAction(async ({ id, ...body }: CodeCheck, options) => {
     // The end of the trail is worth having, but never worth holding a driver up.
     await queueTrail().catch(() => undefined);
-    const unsent = (await flushDelivery(id)).filter(({ kind }) => kind !== 'positions');
+    const unsent = (await flushDelivery(id)).filter(
+      ({ kind }) => kind !== 'positions',
+    );
     const refused = unsent.find((entry) => entry.state === 'refused');
-    if (unsent.length > 0) throw new ApiError(refused?.error ?? { code: 'network', status: 0 });
+    if (unsent.length > 0)
+      throw new ApiError(refused?.error ?? { code: 'network', status: 0 });
 
     const path = `/deliveries/${id}`;
-    const delivered = await api.post<DeliveryDetail>(`${path}/verify-code`, body, options);
+    const delivered = await api.post<DeliveryDetail>(
+      `${path}/verify-code`,
+      body,
+      options,
+    );
     // The signal may not last for a reload.
     await queryClient.cancelQueries();
     queryClient.setQueryData(queryKeyOf(user?.id, path), delivered);

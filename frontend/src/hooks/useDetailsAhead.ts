@@ -16,7 +16,10 @@ export function useDetailsAhead(deliveries: Delivery[]): void {
   const { isOnline } = useConnection();
   const tomorrow = addDays(useToday(), 1);
   const ids = deliveries
-    .filter(({ status, scheduledDate }) => OPEN_STATUSES.includes(status) && scheduledDate <= tomorrow)
+    .filter(
+      ({ status, scheduledDate }) =>
+        OPEN_STATUSES.includes(status) && scheduledDate <= tomorrow,
+    )
     .slice(0, MOST_AHEAD)
     .map(({ id }) => id)
     .join();
@@ -29,7 +32,10 @@ export function useDetailsAhead(deliveries: Delivery[]): void {
         const path = `/deliveries/${id}`;
         const queryKey = queryKeyOf(userId, path);
         if (isWanted && !queryClient.getQueryData(queryKey))
-          await queryClient.prefetchQuery({ queryKey, queryFn: () => api.get(path) });
+          await queryClient.prefetchQuery({
+            queryKey,
+            queryFn: () => api.get(path),
+          });
       }
     }
     void loadOneByOne();

@@ -21,7 +21,9 @@ export function useLiveFix(isWanted: boolean): Fix | undefined {
       expiry = setTimeout(() => setFix(undefined), FIX_LIFE_MS);
     });
     // Timers stand still in the background, while the phone may travel.
-    const appState = AppState.addEventListener('change', () => setFix(undefined));
+    const appState = AppState.addEventListener('change', () =>
+      setFix(undefined),
+    );
     return () => {
       stop();
       appState.remove();

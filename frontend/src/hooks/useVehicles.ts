@@ -12,14 +12,24 @@ export type OwnVehicle = Vehicle & { isWaiting: boolean };
 export type Driver = Pick<Vehicle, 'driverName' | 'driverPhone'>;
 
 /** The vendor's vehicles, and the one that is chosen for today. */
-export function useVehicles(): PagedQuery<OwnVehicle> & { chosen: OwnVehicle | undefined } {
+export function useVehicles(): PagedQuery<OwnVehicle> & {
+  chosen: OwnVehicle | undefined;
+} {
   const today = useToday();
-  const query = usePagedQuery<Vehicle>('/vehicles', { limit: LIMITS.pageSize }, { poll: false });
+  const query = usePagedQuery<Vehicle>(
+    '/vehicles',
+    { limit: LIMITS.pageSize },
+    { poll: false },
+  );
   const items = overlayVehicles(
     query.items.filter(({ active }) => active),
     useUnconfirmed(query.loadedAt),
   );
-  return { ...query, items, chosen: items.find(({ activeDate }) => activeDate === today) };
+  return {
+    ...query,
+    items,
+    chosen: items.find(({ activeDate }) => activeDate === today),
+  };
 }
 
 export function useChooseVehicle(): ApiAction<Vehicle, string> {

@@ -9,7 +9,9 @@ import { useToday } from './useToday';
 export type WorkView = 'today' | 'upcoming';
 
 /** Both lists are always loaded, for a day with no signal. Only the one in view is polled. */
-export function useVendorWork(inView?: WorkView): Record<WorkView, PagedQuery<Job>> {
+export function useVendorWork(
+  inView?: WorkView,
+): Record<WorkView, PagedQuery<Job>> {
   const day = useToday();
   const today = useView('today', inView);
   const upcoming = useView('upcoming', inView);
@@ -24,7 +26,14 @@ export function useVendorWork(inView?: WorkView): Record<WorkView, PagedQuery<Jo
         entries,
         day,
       ),
-    [today.items, today.loadedAt, upcoming.items, upcoming.loadedAt, entries, day],
+    [
+      today.items,
+      today.loadedAt,
+      upcoming.items,
+      upcoming.loadedAt,
+      entries,
+      day,
+    ],
   );
   const refresh = async (): Promise<void> =>
     void (await Promise.all([today.refresh(), upcoming.refresh()]));
@@ -35,5 +44,9 @@ export function useVendorWork(inView?: WorkView): Record<WorkView, PagedQuery<Jo
 }
 
 function useView(view: WorkView, inView?: WorkView): PagedQuery<Delivery> {
-  return usePagedQuery('/deliveries', { view, limit: LIMITS.pageSize }, { poll: view === inView });
+  return usePagedQuery(
+    '/deliveries',
+    { view, limit: LIMITS.pageSize },
+    { poll: view === inView },
+  );
 }

@@ -1,6 +1,7 @@
 // A vendor's two lists, worked out on the phone, so that they stay right when
 // the cached answers are a day old and the vendor's own changes are unsent.
 import { type Day, dayOf } from '#rules/days';
+import type { ProofKind } from '#rules/enums';
 import { UNDERWAY_STATUSES } from '#rules/transitions';
 import type { Delivery } from '@/types/api';
 import type { Entry } from './outbox/items';
@@ -39,7 +40,8 @@ export function arrangeWork(
     ...answers.upcoming.items.filter(
       ({ id, scheduledDate }) =>
         !inToday.has(id) &&
-        (scheduledDate > answeredOn || answers.upcoming.loadedAt > answers.today.loadedAt),
+        (scheduledDate > answeredOn ||
+          answers.upcoming.loadedAt > answers.today.loadedAt),
     ),
   ].map((delivery) => overlayDelivery(delivery, entries));
 
@@ -51,9 +53,22 @@ export function arrangeWork(
           UNDERWAY_STATUSES.includes(status) ||
           (isCurrent && inToday.has(id)),
       )
-      .sort((one, other) => URGENCY.indexOf(one.status) - URGENCY.indexOf(other.status)),
+      .sort(
+        (one, other) =>
+          URGENCY.indexOf(one.status) - URGENCY.indexOf(other.status),
+      ),
     upcoming: jobs
-      .filter(({ status, scheduledDate }) => status === 'scheduled' && scheduledDate >= today)
-      .sort((one, other) => one.scheduledDate.localeCompare(other.scheduledDate)),
+      .filter(
+        ({ status, scheduledDate }) =>
+          status === 'scheduled' && scheduledDate >= today,
+      )
+      .sort((one, other) =>
+        one.scheduledDate.localeCompare(other.scheduledDate),
+      ),
   };
+}
+
+/** On the server, or on its way there. */
+export function hasPhoto(job: Job, kind: ProofKind): boolean {
+  return Boolean(job.localPhotos[kind] ?? job[`${kind}PhotoId`]);
 }

@@ -18,7 +18,6 @@ export const tracking = {
     title: 'Delivery on the way',
     body: 'Your location is shared until the delivery is done.',
   },
-  sharing: 'Your location is being shared until the delivery is done.',
   foregroundTitle: 'Keep the app open',
   foreground:
     'Your location is shared only while this app is open. To share it with the screen off, allow location “all the time” in Settings.',

@@ -3,9 +3,13 @@ import { type Refusal, refusalIn } from '../permission';
 import { createStore } from '../store';
 
 /** Undefined until it has been checked. */
-export const cameraAccessStore = createStore<Refusal | 'granted' | undefined>(undefined);
+export const cameraAccessStore = createStore<Refusal | 'granted' | undefined>(
+  undefined,
+);
 
-async function note(answer: ReturnType<typeof Camera.getCameraPermissionsAsync>): Promise<void> {
+async function note(
+  answer: ReturnType<typeof Camera.getCameraPermissionsAsync>,
+): Promise<void> {
   // A browser with no camera, or on plain HTTP, throws.
   const refusal = await answer.then(refusalIn, () => 'denied' as const);
   cameraAccessStore.set(refusal ?? 'granted');

@@ -12,7 +12,10 @@ const QUALITIES = [0.8, 0.65, 0.5, 0.35];
 const SIZE_STEP = 0.75;
 
 /** The picture as a JPEG within its budget. Returns its URI in the cache. */
-export async function shrinkPhoto(uri: string, kind: ProofKind): Promise<string> {
+export async function shrinkPhoto(
+  uri: string,
+  kind: ProofKind,
+): Promise<string> {
   const { bytes, longSide } = BUDGETS[kind];
   // Loading turns the picture upright, so its sides are read only afterwards.
   const context = ImageManipulator.manipulate(uri);
@@ -20,13 +23,24 @@ export async function shrinkPhoto(uri: string, kind: ProofKind): Promise<string>
   const { width, height } = original;
   original.release();
   try {
-    for (let scale = Math.min(1, longSide / Math.max(width, height)); ; scale *= SIZE_STEP) {
+    for (
+      let scale = Math.min(1, longSide / Math.max(width, height));
+      ;
+      scale *= SIZE_STEP
+    ) {
       const image = await context
-        .resize({ width: Math.round(width * scale), height: Math.round(height * scale) })
+        .resize({
+          width: Math.round(width * scale),
+          height: Math.round(height * scale),
+        })
         .renderAsync();
       try {
         for (const compress of QUALITIES) {
-          const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+          const saved = await image.saveAsync({
+            format: SaveFormat.JPEG,
+            compress,
+            base64: true,
+          });
           if ((saved.base64?.length ?? 0) * 0.75 <= bytes) return saved.uri;
         }
       } finally {

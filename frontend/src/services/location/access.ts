@@ -7,7 +7,9 @@ import { createStore } from '../store';
 export type LocationAccess = Refusal | 'off' | 'foreground' | 'always';
 
 /** Undefined until it has been checked. */
-export const locationAccessStore = createStore<LocationAccess | undefined>(undefined);
+export const locationAccessStore = createStore<LocationAccess | undefined>(
+  undefined,
+);
 
 export const canLocate = (access: LocationAccess | undefined): boolean =>
   access === 'foreground' || access === 'always';
@@ -17,7 +19,9 @@ async function readAccess(): Promise<LocationAccess> {
   if (refusal) return refusal;
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   if (Platform.OS === 'web') return 'foreground';
-  return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'foreground';
+  return (await Location.getBackgroundPermissionsAsync()).granted
+    ? 'always'
+    : 'foreground';
 }
 
 /** Asks the user nothing. */
@@ -26,11 +30,16 @@ export async function checkLocationAccess(): Promise<void> {
 }
 
 /** Shows whichever of the system's questions are still open. */
-export async function askForLocation(wanted: 'foreground' | 'always'): Promise<void> {
+export async function askForLocation(
+  wanted: 'foreground' | 'always',
+): Promise<void> {
   try {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted) return;
-    if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync()))
+    if (
+      Platform.OS === 'android' &&
+      !(await Location.hasServicesEnabledAsync())
+    )
       await Location.enableNetworkProviderAsync();
     // Android leaves the app to ask this, so a driver who said no is not asked on every trip.
     const background = await Location.getBackgroundPermissionsAsync();

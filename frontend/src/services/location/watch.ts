@@ -1,4 +1,8 @@
-import { Accuracy, type LocationOptions, watchPositionAsync } from 'expo-location';
+import {
+  Accuracy,
+  type LocationOptions,
+  watchPositionAsync,
+} from 'expo-location';
 import { type Fix, FIX_LIFE_MS, toFix } from './fix';
 
 export const SAMPLING: LocationOptions = {
@@ -12,7 +16,8 @@ export function watchFixes(onFix: (fix: Fix) => void): () => void {
   let isFirst = true;
   const watch = watchPositionAsync(SAMPLING, (location) => {
     // The first answer may be one that the phone remembered from elsewhere.
-    const isRemembered = isFirst && Date.now() - location.timestamp > FIX_LIFE_MS;
+    const isRemembered =
+      isFirst && Date.now() - location.timestamp > FIX_LIFE_MS;
     isFirst = false;
     if (!isRemembered) onFix(toFix(location));
     // A watch that cannot start gives no fixes, which the screens show.

@@ -12,12 +12,15 @@ import { recordFixes } from './trail';
 
 const TASK = 'trip-location';
 
-defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
-  const trips = await recordFixes((data?.locations ?? []).map(toFix));
-  if (trips.length === 0) await stopBackgroundTracking();
-  await flushOutbox();
-  await checkTrips(trips);
-});
+defineTask<{ locations?: Location.LocationObject[] } | null>(
+  TASK,
+  async ({ data }) => {
+    const trips = await recordFixes((data?.locations ?? []).map(toFix));
+    if (trips.length === 0) await stopBackgroundTracking();
+    await flushOutbox();
+    await checkTrips(trips);
+  },
+);
 
 /** Resolves to whether it runs. Android refuses unless the app is in view. */
 export async function startBackgroundTracking(): Promise<boolean> {

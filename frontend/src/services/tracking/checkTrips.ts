@@ -13,7 +13,9 @@ export function learnFrom({
   id,
   status,
   departedAt,
-}: Pick<DeliveryDetail, 'id' | 'status'> & { departedAt?: string | null }): Promise<Trip[]> {
+}: Pick<DeliveryDetail, 'id' | 'status'> & {
+  departedAt?: string | null;
+}): Promise<Trip[]> {
   if (!OPEN_STATUSES.includes(status)) return updateTrip(id, { isOver: true });
   return updateTrip(id, departedAt ? { departedAt } : {});
 }
@@ -21,7 +23,8 @@ export function learnFrom({
 /** With no screen open, this is how the phone hears of a cancellation. */
 export async function checkTrips(trips: Trip[]): Promise<void> {
   for (const { id } of trips) {
-    if (Math.abs(Date.now() - (checkedAt.get(id) ?? 0)) < CHECK_EVERY_MS) continue;
+    if (Math.abs(Date.now() - (checkedAt.get(id) ?? 0)) < CHECK_EVERY_MS)
+      continue;
     checkedAt.set(id, Date.now());
     try {
       await learnFrom(await api.get<DeliveryDetail>(`/deliveries/${id}`));

@@ -1,16 +1,25 @@
 import { AppState } from 'react-native';
-import { canLocate, checkLocationAccess, locationAccessStore } from '../location/access';
+import {
+  canLocate,
+  checkLocationAccess,
+  locationAccessStore,
+} from '../location/access';
 import { watchFixes } from '../location/watch';
 import { sessionStore } from '../session/sessionStore';
 import { createTurns } from '../storage';
 import { createStore } from '../store';
-import { startBackgroundTracking, stopBackgroundTracking } from './backgroundTask';
+import {
+  startBackgroundTracking,
+  stopBackgroundTracking,
+} from './backgroundTask';
 import { checkTrips } from './checkTrips';
 import { isTracked, recordFixes, tripsStore } from './trail';
 
 const TICK_MS = 15_000;
 
-export const trackingModeStore = createStore<'none' | 'foreground' | 'background'>('none');
+export const trackingModeStore = createStore<
+  'none' | 'foreground' | 'background'
+>('none');
 
 // A fix that cannot be stored is followed by another in seconds.
 const ignore = (): void => undefined;
@@ -68,7 +77,10 @@ export function watchTrips(): () => void {
     .catch(ignore)
     .then(() => {
       review().catch(ignore);
-      return [tripsStore.subscribe(onChange), locationAccessStore.subscribe(onChange)];
+      return [
+        tripsStore.subscribe(onChange),
+        locationAccessStore.subscribe(onChange),
+      ];
     });
 
   return () => {

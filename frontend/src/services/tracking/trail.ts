@@ -46,7 +46,8 @@ function change(task: (trail: Trail) => Promise<Trail>): Promise<Trip[]> {
     const stored = (await readRecords<Trail>([key])).get(key);
     const before = stored ?? { trips: [], batch: [], batchedAt: 0 };
     const after = await task(before);
-    if (JSON.stringify(after) !== JSON.stringify(before)) await writeRecord(key, after);
+    if (JSON.stringify(after) !== JSON.stringify(before))
+      await writeRecord(key, after);
     if (JSON.stringify(after.trips) !== JSON.stringify(tripsStore.get()))
       tripsStore.set(after.trips);
     return after.trips.filter((trip) => isTracked(trip));
@@ -60,9 +61,16 @@ function change(task: (trail: Trail) => Promise<Trail>): Promise<Trip[]> {
 async function queueBatch(trail: Trail): Promise<Trail> {
   if (trail.batch.length === 0) return trail;
   for (const trip of trail.trips) {
-    const points = trail.batch.filter(({ recordedAt }) => isTracked(trip, Date.parse(recordedAt)));
+    const points = trail.batch.filter(({ recordedAt }) =>
+      isTracked(trip, Date.parse(recordedAt)),
+    );
     if (points.length > 0)
-      await enqueue({ kind: 'positions', deliveryId: trip.id, label: { shed: trip.shed }, points });
+      await enqueue({
+        kind: 'positions',
+        deliveryId: trip.id,
+        label: { shed: trip.shed },
+        points,
+      });
   }
   return { ...trail, batch: [], batchedAt: Date.now() };
 }
@@ -92,10 +100,12 @@ export function setTrips(out: Pick<Trip, 'id' | 'shed'>[]): Promise<Trip[]> {
   return change(async (trail) => {
     const departedAt = new Date().toISOString();
     const trips = out.map(
-      ({ id, shed }) => trail.trips.find((trip) => trip.id === id) ?? { id, shed, departedAt },
+      ({ id, shed }) =>
+        trail.trips.find((trip) => trip.id === id) ?? { id, shed, departedAt },
     );
     const isSame =
-      trips.length === trail.trips.length && trips.every((trip) => trail.trips.includes(trip));
+      trips.length === trail.trips.length &&
+      trips.every((trip) => trail.trips.includes(trip));
     if (isSame) return trail;
     await queueBatch(trail);
     // The next fix goes at once, so a new trip is on the map from its start.
@@ -110,7 +120,9 @@ export function updateTrip(
   return change((trail) =>
     Promise.resolve({
       ...trail,
-      trips: trail.trips.map((trip) => (trip.id === id ? { ...trip, ...changes } : trip)),
+      trips: trail.trips.map((trip) =>
+        trip.id === id ? { ...trip, ...changes } : trip,
+      ),
     }),
   );
 }
