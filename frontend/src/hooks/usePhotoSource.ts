@@ -1,32 +1,39 @@
-import type { ImageSource } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import { useMemo } from 'react';
 import { API_URL } from '@/constants/api';
 import { sessionStore } from '@/services/session/sessionStore';
 import { useStore } from './useStore';
 
 export interface PhotoSource {
-  /** For expo-image, with cachePolicy="memory" so that none outlasts sign-out. */
+  /** For expo-image. Its cache is per user, and emptied at sign-out. */
   source: ImageSource | undefined;
   /** On a phone the image itself loads, and reports failure through onError. */
   hasFailed: boolean;
 }
 
+sessionStore.subscribe((session) => {
+  if (!session) Image.clearDiskCache().catch(() => undefined);
+});
+
 /** A photo on the server, which needs the bearer token. */
 export function usePhotoSource(
   photoId: string | null | undefined,
 ): PhotoSource {
-  const token = useStore(sessionStore)?.token;
+  const session = useStore(sessionStore);
+  const token = session?.token;
+  const userId = session?.user.id;
   return useMemo(
     () => ({
       source:
         photoId && token
           ? {
               uri: `${API_URL}/photos/${photoId}`,
+              cacheKey: `${userId} ${photoId}`,
               headers: { Authorization: `Bearer ${token}` },
             }
           : undefined,
       hasFailed: false,
     }),
-    [photoId, token],
+    [photoId, token, userId],
   );
 }

@@ -1,7 +1,28 @@
 import { useEffect, useState } from 'react';
 import { api } from '@/services/api/client';
+import { sessionStore } from '@/services/session/sessionStore';
 import { useConnection } from './useConnection';
 import type { PhotoSource } from './usePhotoSource';
+
+/** A photo never changes, so a list, its record and the zoom share one download. */
+const downloads = new Map<string, Promise<Blob>>();
+const KEPT_PHOTOS = 60;
+sessionStore.subscribe((session) => {
+  if (!session) downloads.clear();
+});
+
+function download(photoId: string): Promise<Blob> {
+  const kept = downloads.get(photoId);
+  if (kept) return kept;
+  const blob = api
+    .download(`/photos/${photoId}`)
+    .then((bytes) => new Blob([bytes]));
+  downloads.set(photoId, blob);
+  blob.catch(() => downloads.delete(photoId));
+  const [oldest] = downloads.keys();
+  if (oldest && downloads.size > KEPT_PHOTOS) downloads.delete(oldest);
+  return blob;
+}
 
 /** An img element cannot send a header, so the photo is fetched into a blob. */
 export function usePhotoSource(
@@ -15,10 +36,9 @@ export function usePhotoSource(
   useEffect(() => {
     if (!photoId || uri) return;
     let isWanted = true;
-    api.download(`/photos/${photoId}`).then(
-      (bytes) =>
-        isWanted &&
-        setLoaded({ photoId, uri: URL.createObjectURL(new Blob([bytes])) }),
+    download(photoId).then(
+      (blob) =>
+        isWanted && setLoaded({ photoId, uri: URL.createObjectURL(blob) }),
       () => isWanted && setLoaded({ photoId }),
     );
     return () => {

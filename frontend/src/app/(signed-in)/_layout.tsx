@@ -1,10 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { usePrefetchCodes } from '@/hooks/usePrefetchCodes';
+import { usePush } from '@/hooks/usePush';
 import { useSession } from '@/hooks/useSession';
+import { pushGateway } from '@/services/push/gateway';
 
 /** Any other file in this folder is a screen for every signed-in role. */
 export default function SignedInLayout(): ReactElement {
   const { user } = useSession();
+  usePush(pushGateway);
+  usePrefetchCodes();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={user?.role === 'cowshed'}>

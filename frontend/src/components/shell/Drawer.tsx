@@ -1,32 +1,31 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadCount } from '@/hooks/useInbox';
 import { useSession } from '@/hooks/useSession';
 import { colors, radius, sizes, space } from '@/styles/theme';
 import { LanguageChips } from '../account/LanguageChips';
+import { UnreadMark } from '../notifications/UnreadMark';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { DRAWER_LINKS } from './links';
+import { DRAWER_LINKS, type MenuLink } from './links';
 
 export function Drawer({
   onClose,
+  onChoose,
 }: {
+  onChoose: (link: MenuLink) => void;
   onClose: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useSession();
   const insets = useSafeAreaInsets();
+  const unread = useUnreadCount();
   if (!user) return null;
-
-  function open(href: string): void {
-    onClose();
-    router.navigate(href);
-  }
 
   return (
     <Modal
@@ -61,16 +60,17 @@ export function Drawer({
               />
             </Row>
             <Stack gap="sm" style={styles.links}>
-              {DRAWER_LINKS.map(({ href, icon, label }) => (
+              {DRAWER_LINKS.map((link) => (
                 <Touchable
-                  key={href}
-                  onPress={() => open(href)}
+                  key={link.href}
+                  onPress={() => onChoose(link)}
                   style={styles.link}
                 >
-                  <Icon name={icon} color={colors.onAction} />
-                  <Text bold color={colors.onAction}>
-                    {t(label)}
+                  <Icon name={link.icon} color={colors.onAction} />
+                  <Text bold color={colors.onAction} style={styles.fill}>
+                    {t(link.label)}
                   </Text>
+                  {link.href === '/inbox' && <UnreadMark count={unread} />}
                 </Touchable>
               ))}
             </Stack>

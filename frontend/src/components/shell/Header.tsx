@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '@/styles/theme';
@@ -7,7 +7,7 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { DemoLabel } from './DemoLabel';
-import { Drawer } from './Drawer';
+import { MenuButton } from './MenuButton';
 import { SyncDot } from './SyncDot';
 
 export interface HeaderProps {
@@ -34,17 +34,11 @@ export function Header({
   action,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <View role="banner" style={styles.header}>
       <Row gap="xs" style={styles.bar}>
         {leading === 'menu' ? (
-          <IconButton
-            filled
-            icon="menu"
-            label={t('common.menu.open')}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <MenuButton />
         ) : (
           <IconButton
             icon="arrow-left"
@@ -66,7 +60,6 @@ export function Header({
         <SyncDot />
       </Row>
       <DemoLabel />
-      {isMenuOpen && <Drawer onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }

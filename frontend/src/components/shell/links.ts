@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import { openReportForm } from '@/services/feedback/openReportForm';
+
 export const HELP_LINKS = [
   { href: '/feedback/bug', icon: 'bug-outline', label: 'common.menu.bug' },
   {
@@ -18,3 +21,11 @@ export const DRAWER_LINKS = [
   },
   { href: '/settings', icon: 'cog-outline', label: 'common.menu.settings' },
 ] as const;
+
+export type MenuLink = (typeof DRAWER_LINKS)[number];
+
+export function openLink({ href }: MenuLink): void {
+  if (href === '/feedback/bug') void openReportForm('bug');
+  else if (href === '/feedback/enquiry') void openReportForm('enquiry');
+  else router.navigate(href);
+}

@@ -22,6 +22,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** A heading starts wherever this changes from one item to the next. */
   sectionOf?: (item: Item) => string;
+  /** False for rows with photos: only those near the screen are loaded. */
+  renderAhead?: boolean;
 }
 
 /** Goes in a `<Screen scroll={false}>`. */
@@ -31,6 +33,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   sectionOf,
+  renderAhead = true,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { isOnline } = useConnection();
@@ -65,6 +68,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlatList
       {...pull}
+      {...(!renderAhead && { initialNumToRender: 3, windowSize: 3 })}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -1,1 +1,11 @@
-export const notifications = {};
+export const notifications = {
+  channel: 'Requests and deliveries',
+  new: 'New',
+  unread_one: '{{count}} unread',
+  unread_other: '{{count}} unread',
+  markAll: 'Mark all as read',
+  empty: {
+    title: 'No notifications yet',
+    message: 'News of requests, deliveries and replies will show here.',
+  },
+};

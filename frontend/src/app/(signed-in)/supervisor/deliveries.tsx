@@ -1,8 +1,14 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { FollowList } from '@/components/review/FollowList';
+import { FOLLOW_VIEWS } from '@/hooks/useDeliveries';
 
 export default function SupervisorDeliveries(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.deliveries')} />;
+  const params = useLocalSearchParams<{ view?: string }>();
+  return (
+    <FollowList
+      view={FOLLOW_VIEWS.find((view) => view === params.view) ?? 'today'}
+      onChangeView={(view) => router.setParams({ view })}
+    />
+  );
 }
