@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Tracker } from '@/components/vendor/Tracker';
 import { usePrefetchCodes } from '@/hooks/usePrefetchCodes';
 import { usePush } from '@/hooks/usePush';
 import { useSession } from '@/hooks/useSession';
@@ -11,19 +12,22 @@ export default function SignedInLayout(): ReactElement {
   usePush(pushGateway);
   usePrefetchCodes();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={user?.role === 'cowshed'}>
-        <Stack.Screen name="shed" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'supervisor'}>
-        <Stack.Screen name="supervisor" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'vendor'}>
-        <Stack.Screen name="vendor" />
-      </Stack.Protected>
-      <Stack.Protected guard={user?.role === 'admin'}>
-        <Stack.Screen name="admin" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      {user?.role === 'vendor' && <Tracker />}
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={user?.role === 'cowshed'}>
+          <Stack.Screen name="shed" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'supervisor'}>
+          <Stack.Screen name="supervisor" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'vendor'}>
+          <Stack.Screen name="vendor" />
+        </Stack.Protected>
+        <Stack.Protected guard={user?.role === 'admin'}>
+          <Stack.Screen name="admin" />
+        </Stack.Protected>
+      </Stack>
+    </>
   );
 }
