@@ -65,11 +65,9 @@ export const requests = {
     withdrawTitle: 'Withdraw this request?',
     withdrawMessage: 'No fodder will be sent for it.',
     again: 'Request again',
-    timeline: 'What has happened',
   },
   schedule: {
     title: 'Deliveries',
-    received: 'Received {{quantity}}',
     showAll: 'Show all {{count}} deliveries',
     cancel: 'Cancel deliveries',
     chooseTitle: 'Which deliveries?',

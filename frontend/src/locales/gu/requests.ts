@@ -66,11 +66,9 @@ export const requests: typeof en = {
     withdrawTitle: 'આ વિનંતી પાછી ખેંચવી છે?',
     withdrawMessage: 'પછી આ વિનંતીનો ઘાસચારો નહીં આવે.',
     again: 'ફરી માગો',
-    timeline: 'અત્યાર સુધી શું થયું',
   },
   schedule: {
     title: 'ડિલિવરી',
-    received: '{{quantity}} મળ્યો',
     showAll: 'બધી {{count}} ડિલિવરી બતાવો',
     cancel: 'ડિલિવરી રદ કરો',
     chooseTitle: 'કઈ ડિલિવરી?',

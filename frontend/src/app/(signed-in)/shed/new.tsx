@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
-
-export default function NewRequest(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.newRequest')} />;
-}
+export { NewRequestForm as default } from '@/components/requests/NewRequestForm';
