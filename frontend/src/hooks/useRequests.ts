@@ -29,25 +29,31 @@ export function useRequest(id: string | undefined): ApiQuery<ShownRequest> {
   return useRecord<FodderRequest, RequestDetail>('/requests', id);
 }
 
-export function useEditRequest(): ApiAction<RequestFields & { id: string }> {
+export function useEditRequest(): ApiAction<
+  RequestFields & { id: string },
+  RequestDetail
+> {
   return useApiAction(({ id, ...fields }) =>
     api.patch(`/requests/${id}`, fields),
   );
 }
 
-export function useWithdrawRequest(): ApiAction<string> {
+export function useWithdrawRequest(): ApiAction<string, RequestDetail> {
   return useApiAction((id, options) =>
     api.post(`/requests/${id}/withdraw`, {}, options),
   );
 }
 
-export function useDecideRequest(): ApiAction<Decision> {
+export function useDecideRequest(): ApiAction<Decision, RequestDetail> {
   return useApiAction(({ id, ...decision }, options) =>
     api.post(`/requests/${id}/decision`, decision, options),
   );
 }
 
-export function useChangeVendor(): ApiAction<{ id: string; vendorId: string }> {
+export function useChangeVendor(): ApiAction<
+  { id: string; vendorId: string },
+  RequestDetail
+> {
   return useApiAction(({ id, vendorId }, options) =>
     api.post(`/requests/${id}/vendor`, { vendorId }, options),
   );
