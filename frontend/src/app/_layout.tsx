@@ -3,6 +3,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
+import { CrashGuard } from '@/components/feedback/CrashGuard';
+import { ReportReadiness } from '@/components/feedback/ReportReadiness';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useSession } from '@/hooks/useSession';
 import { colors } from '@/styles/theme';
@@ -26,6 +28,8 @@ export default function RootLayout(): ReactElement | null {
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="dark" />
+<ReportReadiness />
+<CrashGuard>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" />
         <Stack.Protected guard={!user && !hasLanguage}>
@@ -33,6 +37,7 @@ export default function RootLayout(): ReactElement | null {
         </Stack.Protected>
         <Stack.Protected guard={!user && hasLanguage}>
           <Stack.Screen name="sign-in" />
+<Stack.Screen name="sign-in-help" />
         </Stack.Protected>
         <Stack.Protected guard={user !== null}>
           <Stack.Screen name="(signed-in)" />
@@ -42,7 +47,7 @@ export default function RootLayout(): ReactElement | null {
         >
           <Stack.Screen name="office" />
         </Stack.Protected>
-      </Stack>
+      </Stack></CrashGuard>
     </ThemeProvider>
   );
 }

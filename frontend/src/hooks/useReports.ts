@@ -1,5 +1,6 @@
 import { api, type Params } from '@/services/api/client';
-import type { Schema } from '@/types/api';
+import type { LinkedRecord } from '@/services/feedback/draft';
+import type { Delivery, FodderRequest, Schema } from '@/types/api';
 import type { Report, ReportDetail, ShownReport } from '@/types/reports';
 import { type ApiAction, useApiAction } from './useApiAction';
 import { type ApiQuery, useApiQuery } from './useApiQuery';
@@ -26,4 +27,29 @@ export function useChangeReport(): ApiAction<
   return useApiAction(({ id, ...changes }) =>
     api.patch(`/feedback/${id}`, changes),
   );
+}
+
+export function useSignedOutReport(): ApiAction<
+  Schema<'SignedOutFeedbackBody'>,
+  Schema<'FeedbackReceiptDto'>
+> {
+  return useApiAction((body) =>
+    api.post('/feedback/signed-out', body, { session: null }),
+  );
+}
+
+/** The request or delivery that a draft is about. */
+export function useLinkedRecord({
+  requestId,
+  deliveryId,
+}: LinkedRecord): Schema<'FeedbackLinkDto'> | undefined {
+  const { data } = useRecord<Delivery | FodderRequest>(
+    deliveryId ? '/deliveries' : '/requests',
+    deliveryId ?? requestId,
+    { poll: false },
+  );
+  if (!data) return undefined;
+  const day = 'scheduledDate' in data ? data.scheduledDate : data.startDate;
+  const { nameEn: name, nameGu } = data.fodder;
+  return { ...data, day, fodder: { name, nameGu } };
 }

@@ -1,16 +1,17 @@
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#rules/phones';
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { SignOutButton } from '@/components/account/SignOutButton';
+import { EnquiriesWaiting } from '@/components/feedback/EnquiriesWaiting';
 import { HELP_LINKS } from '@/components/shell/links';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/useSession';
+import { APP_VERSION } from '@/services/feedback/diagnostics';
 
 export default function Settings(): ReactElement | null {
   const { t } = useTranslation();
@@ -37,10 +38,11 @@ export default function Settings(): ReactElement | null {
             onPress={() => router.navigate(href)}
           />
         ))}
+{user.role === 'supervisor' && <EnquiriesWaiting />}
       </Card>
       <SignOutButton />
       <Text variant="caption" center>
-        {t('account.version', { version: Constants.expoConfig?.version })}
+        {t('account.version', { version: APP_VERSION })}
       </Text>
     </Screen>
   );

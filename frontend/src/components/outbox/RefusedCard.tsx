@@ -4,12 +4,14 @@ import { useApiAction } from '@/hooks/useApiAction';
 import type { Entry } from '@/services/outbox/items';
 import { discard, retry } from '@/services/outbox/outbox';
 import { tints } from '@/styles/theme';
+import { SendError } from '../feedback/SendError';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Confirm } from '../ui/Confirm';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { EditRefusedReport } from './EditRefusedReport';
 import { EntryRow } from './EntryRow';
 
 interface RefusedCardProps {
@@ -26,7 +28,7 @@ export function RefusedCard({ entry, held }: RefusedCardProps): ReactElement {
   return (
     <Card>
       <EntryRow entry={entry} />
-      <ErrorNotice error={retrying.error ?? entry.error} />
+      {entry.kind === 'feedback' ? <SendError error={retrying.error ?? entry.error} /> : <ErrorNotice error={retrying.error ?? entry.error} />}
       {Object.entries(entry.error.fields ?? {}).map(
         ([field, problem]) =>
           problem && (
@@ -43,6 +45,7 @@ export function RefusedCard({ entry, held }: RefusedCardProps): ReactElement {
       {held.map((dependant) => (
         <EntryRow key={dependant.id} entry={dependant} />
       ))}
+      {entry.kind === 'feedback' && <EditRefusedReport entry={entry} />}
       <Row wrap>
         <Button
           grow

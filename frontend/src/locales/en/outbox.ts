@@ -9,6 +9,7 @@ export const outbox = {
   sendNow: 'Send now',
   refused: 'Not accepted',
   held: 'Held back until this is accepted:',
+  edit: 'Change and send again',
   discard: 'Discard',
   discardTitle: 'Discard this?',
   discardMessage:

@@ -1,5 +1,7 @@
 import type { FeedbackKind, Severity, Topic } from '#rules/feedback';
 import { draftStore, saveDraft } from '../drafts';
+import type { EntryOf } from '../outbox/items';
+import { takeBack } from '../outbox/outbox';
 
 export interface LinkedRecord {
   requestId?: string;
@@ -59,4 +61,19 @@ export async function addToReportDraft(
       ? draft.message
       : `${draft.message}\n\n${message}`.trim(),
   }).catch(() => undefined);
+}
+
+/** Moves a report that the server refused from the outbox back to its form. */
+export async function returnToDraft(
+  userId: string,
+  { id, body, file }: EntryOf<'feedback'>,
+): Promise<void> {
+  const { subject, message, topic, severity, requestId, deliveryId } = body;
+  await addToReportDraft(userId, body.kind, {
+    ...{ subject, message, topic, severity, requestId, deliveryId },
+    ...(file && { file }),
+    error: body.diagnostics?.error,
+    hasDiagnostics: body.diagnostics !== undefined,
+  });
+  await takeBack(id);
 }

@@ -17,14 +17,14 @@ async function uploadPicture(
 
 /** The text goes alone if its screenshot is refused, or keeps failing. */
 async function sendFeedback(
-  { id, body, file }: EntryOf<'feedback'>,
+  { id, body, file, occurredAt }: EntryOf<'feedback'>,
   session: Session,
   isStuck: boolean,
 ): Promise<unknown> {
   const post = (screenshotKey?: string): Promise<unknown> =>
     api.post(
       '/feedback',
-      { ...body, screenshotKey },
+      { ...body, occurredAt, screenshotKey },
       { session, idempotencyKey: id },
     );
   if (!file) return post();

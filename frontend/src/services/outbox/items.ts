@@ -14,14 +14,6 @@ export interface TrailPoint extends Position {
   mocked?: boolean;
 }
 
-/** Any further fields of the form, such as topic, are sent as they are. */
-export interface FeedbackFields extends Record<string, unknown> {
-  kind: 'bug' | 'enquiry';
-  subject: string;
-  message: string;
-  appVersion: string;
-}
-
 interface ForDelivery {
   deliveryId: string;
   label: { shed: Named };
@@ -44,11 +36,11 @@ export type Action =
       file: string;
       body: Position & { kind: ProofKind; takenAt: string; mocked?: boolean };
     } & ForDelivery)
-  | { kind: 'feedback'; body: FeedbackFields; file?: string }
+  | { kind: 'feedback'; body: Schema<'FeedbackBody'>; file?: string }
   | {
       kind: 'reply';
       feedbackId: string;
-      body: { message: string };
+      body: Schema<'FeedbackReplyBody'>;
       label: { subject: string };
     };
 
@@ -61,8 +53,8 @@ export interface Records {
   status: Delivery;
   positions: undefined;
   photo: Schema<'StoredPhotoDto'>;
-  feedback: { id: string; reference: string };
-  reply: { id: string };
+  feedback: Schema<'FeedbackDto'>;
+  reply: Schema<'FeedbackReplyDto'>;
 }
 
 /** An action as it is stored. It is written once and never changed. */

@@ -1,0 +1,1 @@
+export { MyReports as default } from '@/components/feedback/MyReports';
