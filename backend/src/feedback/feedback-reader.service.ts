@@ -44,13 +44,18 @@ export class FeedbackReader {
     private readonly clock: Clock,
   ) {}
 
-  list(caller: Caller, query: FeedbackQuery): Promise<FeedbackPage> {
+  /** In the order of ids no report moves between pages, which an export needs. */
+  list(
+    caller: Caller,
+    query: FeedbackQuery,
+    order: 'activityId' | 'id' = 'activityId',
+  ): Promise<FeedbackPage> {
     return readPage(
       this.db,
       {
         select: SELECT_FEEDBACK,
         where: filtered(caller, query, this.clock.now()),
-        keys: [['f.activityId', 'activityId']],
+        keys: [[`f.${order}`, order]],
         descending: true,
       },
       query,

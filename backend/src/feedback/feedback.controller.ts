@@ -15,11 +15,13 @@ import type { Response } from 'express';
 import { ROLES } from '#rules/enums';
 import { type Caller, CurrentCaller } from '../access/caller';
 import { For, ForOwnAccount, Public } from '../access/route-access';
+import { sendCsv } from '../http/csv';
 import { PhotoStore } from '../photos/photo-store';
 import { DeskFigures } from './desk-figures.service';
 import {
   FeedbackBody,
   FeedbackChanges,
+  FeedbackFilters,
   FeedbackQuery,
   FeedbackReplyBody,
   SignedOutFeedbackBody,
@@ -32,6 +34,7 @@ import {
   FeedbackReplyDto,
   WaitingEnquiriesDto,
 } from './dto/feedback.dto';
+import { EXPORT_HEADER, exportRows } from './feedback-export';
 import { FeedbackReader } from './feedback-reader.service';
 import { Intake } from './intake.service';
 import { Threads } from './threads.service';
@@ -83,6 +86,20 @@ export class FeedbackController {
   @Get('figures')
   deskFigures(): Promise<DeskFiguresDto> {
     return this.figures.read();
+  }
+
+  @For(['admin'], 'Export reports as CSV')
+  @Get('export.csv')
+  @ApiProduces('text/csv')
+  export(
+    @CurrentCaller() caller: Caller,
+    @Query() filters: FeedbackFilters,
+    @Res() response: Response,
+  ): Promise<void> {
+    const rows = exportRows((page) =>
+      this.reader.list(caller, { ...filters, ...page }, 'id'),
+    );
+    return sendCsv(response, 'reports.csv', EXPORT_HEADER, rows);
   }
 
   @For(ROLES, 'Read a report with its thread')

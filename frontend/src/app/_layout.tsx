@@ -28,26 +28,27 @@ export default function RootLayout(): ReactElement | null {
   return (
     <ThemeProvider value={THEME}>
       <StatusBar style="dark" />
-<ReportReadiness />
-<CrashGuard>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="index" />
-        <Stack.Protected guard={!user && !hasLanguage}>
-          <Stack.Screen name="language" />
-        </Stack.Protected>
-        <Stack.Protected guard={!user && hasLanguage}>
-          <Stack.Screen name="sign-in" />
-<Stack.Screen name="sign-in-help" />
-        </Stack.Protected>
-        <Stack.Protected guard={user !== null}>
-          <Stack.Screen name="(signed-in)" />
-        </Stack.Protected>
-        <Stack.Protected
-          guard={user?.role === 'admin' && Platform.OS === 'web'}
-        >
-          <Stack.Screen name="office" />
-        </Stack.Protected>
-      </Stack></CrashGuard>
+      <ReportReadiness />
+      <CrashGuard>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={!user && !hasLanguage}>
+            <Stack.Screen name="language" />
+          </Stack.Protected>
+          <Stack.Protected guard={!user && hasLanguage}>
+            <Stack.Screen name="sign-in" />
+            <Stack.Screen name="sign-in-help" />
+          </Stack.Protected>
+          <Stack.Protected guard={user !== null}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected
+            guard={user?.role === 'admin' && Platform.OS === 'web'}
+          >
+            <Stack.Screen name="office" />
+          </Stack.Protected>
+        </Stack>
+      </CrashGuard>
     </ThemeProvider>
   );
 }

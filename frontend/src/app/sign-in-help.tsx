@@ -10,7 +10,12 @@ export default function SignInHelp(): ReactElement {
   return (
     <Welcome>
       <SignedOutForm />
-      <Button variant="plain" icon="arrow-left" label={t('common.back')} onPress={goBack} />
+      <Button
+        variant="plain"
+        icon="arrow-left"
+        label={t('common.back')}
+        onPress={goBack}
+      />
     </Welcome>
   );
 }

@@ -22,7 +22,12 @@ export default function SignIn(): ReactElement {
           <PhoneForm step={step} />
         )}
       </Card>
-<Button variant="plain" icon="lifebuoy" label={t('feedback.signedOut.title')} onPress={() => router.navigate('/sign-in-help')} />
+      <Button
+        variant="plain"
+        icon="lifebuoy"
+        label={t('feedback.signedOut.title')}
+        onPress={() => router.navigate('/sign-in-help')}
+      />
       <Stack align="center">
         <LanguageChips />
       </Stack>

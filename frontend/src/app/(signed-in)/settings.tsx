@@ -38,7 +38,7 @@ export default function Settings(): ReactElement | null {
             onPress={() => router.navigate(href)}
           />
         ))}
-{user.role === 'supervisor' && <EnquiriesWaiting />}
+        {user.role === 'supervisor' && <EnquiriesWaiting />}
       </Card>
       <SignOutButton />
       <Text variant="caption" center>

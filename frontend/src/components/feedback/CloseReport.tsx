@@ -18,7 +18,10 @@ export function CloseReport({ report }: { report: Report }): ReactElement {
         label={t(`feedback.thread.${isClosed ? 'reopen' : 'close'}`)}
         busy={changing.isRunning}
         onPress={() =>
-          void changing.run({ id: report.id, status: isClosed ? 'open' : 'closed' })
+          void changing.run({
+            id: report.id,
+            status: isClosed ? 'open' : 'closed',
+          })
         }
       />
     </>

@@ -8,14 +8,22 @@ import { Stack } from '../ui/Layout';
 import { Bubble } from './Bubble';
 
 /** The report and its replies, with the reader's side on the right. */
-export function Conversation({ report }: { report: ShownReport }): ReactElement {
+export function Conversation({
+  report,
+}: {
+  report: ShownReport;
+}): ReactElement {
   const { t } = useTranslation();
   const myId = useSession().user?.id;
   const { sender, userId: senderId } = report;
 
   const lookOf = (authorId: string | null): 'own' | 'other' =>
     (authorId === senderId) === (myId === senderId) ? 'own' : 'other';
-  const nameOf = (id: string | null, name: string, role: Role | null): string =>
+  const nameOf = (
+    id: string | null,
+    name: string,
+    role: Role | null,
+  ): string =>
     id === myId
       ? t('feedback.thread.you')
       : [name, role && t(`status.role.${role}`)].filter(Boolean).join(' · ');
@@ -24,17 +32,27 @@ export function Conversation({ report }: { report: ShownReport }): ReactElement 
     <Stack>
       <Bubble
         look={lookOf(senderId)}
-        author={nameOf(senderId, sender.name ?? formatPhone(sender.phone), sender.role)}
+        author={nameOf(
+          senderId,
+          sender.name ?? formatPhone(sender.phone),
+          sender.role,
+        )}
         at={report.createdAt}
         message={report.message}
       />
       {report.replies?.map((reply) => {
-        const author = nameOf(reply.authorId, reply.authorName, reply.authorRole);
+        const author = nameOf(
+          reply.authorId,
+          reply.authorName,
+          reply.authorRole,
+        );
         return (
           <Bubble
             key={reply.id}
             look={reply.internal ? 'note' : lookOf(reply.authorId)}
-            author={reply.internal ? t('feedback.thread.noteBy', { author }) : author}
+            author={
+              reply.internal ? t('feedback.thread.noteBy', { author }) : author
+            }
             at={reply.createdAt}
             message={reply.message}
           />

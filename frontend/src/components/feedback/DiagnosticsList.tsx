@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Language } from '#rules/enums';
-import { LANGUAGE_NAMES } from '@/constants/languages';
+import { LANGUAGE_CHOICES } from '@/constants/languages';
 import { colors } from '@/styles/theme';
 import type { Diagnostics } from '@/types/reports';
 import { DetailRow } from '../ui/DetailRow';
@@ -33,7 +33,7 @@ export function DiagnosticsList({
     appVersion,
     device: diagnostics.device,
     os: diagnostics.os,
-    language: LANGUAGE_NAMES[language],
+    language: LANGUAGE_CHOICES.find(({ value }) => value === language)?.label,
     screen: screens.at(-1) ?? '–',
     connection: `${t(diagnostics.online ? 'common.online' : 'common.offline')} (${diagnostics.network})`,
     outboxWaiting: diagnostics.outboxWaiting,
@@ -70,7 +70,9 @@ export function DiagnosticsList({
         .filter((name) => lists[name].length > 0)
         .map((name) => (
           <Stack key={name} gap="xs">
-            <Text color={colors.quiet}>{t(`feedback.diagnostics.${name}`)}</Text>
+            <Text color={colors.quiet}>
+              {t(`feedback.diagnostics.${name}`)}
+            </Text>
             <Text selectable variant="caption" color={colors.body}>
               {lists[name].join('\n')}
             </Text>

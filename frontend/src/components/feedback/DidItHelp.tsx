@@ -28,7 +28,9 @@ export function DidItHelp({ report }: { report: Report }): ReactElement | null {
           icon="thumb-up-outline"
           label={t('feedback.helped.yes')}
           disabled={changing.isRunning}
-          onPress={() => void changing.run({ id, helpful: true, status: 'closed' })}
+          onPress={() =>
+            void changing.run({ id, helpful: true, status: 'closed' })
+          }
         />
         <Button
           grow
@@ -36,7 +38,9 @@ export function DidItHelp({ report }: { report: Report }): ReactElement | null {
           icon="thumb-down-outline"
           label={t('feedback.helped.no')}
           disabled={changing.isRunning}
-          onPress={() => void changing.run({ id, helpful: false, status: 'open' })}
+          onPress={() =>
+            void changing.run({ id, helpful: false, status: 'open' })
+          }
         />
       </Row>
       <ErrorNotice error={changing.error} />

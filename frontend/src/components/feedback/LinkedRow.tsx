@@ -22,7 +22,9 @@ export function LinkedRow({
   const { t } = useTranslation();
   const format = useFormat();
   if (!requestId && !deliveryId) return null;
-  const href = deliveryId ? `/deliveries/${deliveryId}` : `/requests/${requestId}`;
+  const href = deliveryId
+    ? `/deliveries/${deliveryId}`
+    : `/requests/${requestId}`;
   return (
     <ListRow
       icon={deliveryId ? 'truck-outline' : 'clipboard-text-outline'}

@@ -55,7 +55,8 @@ export function PictureEditor({
     const view = board.current;
     if (!view || !size || marks.length === 0) return onClose();
     const drawing = { uri, size, marks, view };
-    if (await screenshot.replace((tools) => tools.burnMarks(drawing))) onClose();
+    if (await screenshot.replace((tools) => tools.burnMarks(drawing)))
+      onClose();
   }
 
   return (
@@ -95,7 +96,10 @@ export function PictureEditor({
               uri={uri}
               size={size}
               marks={marks}
-              scale={Math.min(room.width / size.width, room.height / size.height)}
+              scale={Math.min(
+                room.width / size.width,
+                room.height / size.height,
+              )}
               onStart={(point) =>
                 setMarks((drawn) => [...drawn, { tool, points: [point] }])
               }
@@ -113,7 +117,11 @@ export function PictureEditor({
               onChange={setTool}
               options={[
                 { value: 'pen', icon: 'draw', label: t('feedback.editor.pen') },
-                { value: 'box', icon: 'rectangle', label: t('feedback.editor.box') },
+                {
+                  value: 'box',
+                  icon: 'rectangle',
+                  label: t('feedback.editor.box'),
+                },
               ]}
             />
           </Stack>

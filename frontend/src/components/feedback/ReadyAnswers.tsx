@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '@/constants/languages';
 import type { Report } from '@/types/reports';
 import { Chip } from '../ui/Chip';
 import { Row, Stack } from '../ui/Layout';
@@ -27,9 +26,7 @@ export function ReadyAnswers({
   const { t } = useTranslation();
   return (
     <Stack gap="xs">
-      <Text variant="caption">
-        {t('feedback.readyTitle', { language: LANGUAGE_NAMES[language] })}
-      </Text>
+      <Text variant="caption">{t(`feedback.readyIn.${language}`)}</Text>
       <Row wrap>
         {ANSWERS[kind].map((name) => (
           <Chip

@@ -28,7 +28,9 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         subtitle={`${report.reference} · ${format.instant(report.createdAt)}`}
       />
       {!isOwn && (
-        <Text bold>{[name, shed && format.name(shed)].filter(Boolean).join(' · ')}</Text>
+        <Text bold>
+          {[name, shed && format.name(shed)].filter(Boolean).join(' · ')}
+        </Text>
       )}
       <Text numberOfLines={2} color={colors.quiet}>
         {report.message}

@@ -114,9 +114,9 @@ export function ReportForm({
             message={t(`feedback.topic.${value.topic}.help`)}
           />
         )}
-        {kind === 'enquiry' && user.shedId && value.topic !== 'complaint' && (
-          <CallSupervisor shedId={user.shedId} />
-        )}
+        {kind === 'enquiry' &&
+          user.role === 'cowshed' &&
+          value.topic !== 'complaint' && <CallSupervisor />}
       </Card>
       <Card
         onLayout={({ nativeEvent }) => {

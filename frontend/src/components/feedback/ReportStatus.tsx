@@ -11,6 +11,9 @@ export function ReportStatus({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Tag {...REPORT_STATUS_LOOKS[status]} label={t(`feedback.status.${status}`)} />
+    <Tag
+      {...REPORT_STATUS_LOOKS[status]}
+      label={t(`feedback.status.${status}`)}
+    />
   );
 }

@@ -17,7 +17,11 @@ export function SentScreenshot({
   return (
     <QueryView hideOfflineTag query={useReportScreenshot(reportId)}>
       {(uri) => (
-        <Picture uri={uri} label={t('feedback.picture.title')} height={height} />
+        <Picture
+          uri={uri}
+          label={t('feedback.picture.title')}
+          height={height}
+        />
       )}
     </QueryView>
   );

@@ -64,7 +64,9 @@ export function Thread({ report, loadedAt }: ThreadProps): ReactElement {
       ))}
       {isSender && unconfirmed.length === 0 && <DidItHelp report={report} />}
       <ReplyCard report={report} isSender={isSender} />
-      {(!isSender || report.status === 'open') && <CloseReport report={report} />}
+      {(!isSender || report.status === 'open') && (
+        <CloseReport report={report} />
+      )}
     </>
   );
 }

@@ -28,7 +28,11 @@ export function RefusedCard({ entry, held }: RefusedCardProps): ReactElement {
   return (
     <Card>
       <EntryRow entry={entry} />
-      {entry.kind === 'feedback' ? <SendError error={retrying.error ?? entry.error} /> : <ErrorNotice error={retrying.error ?? entry.error} />}
+      {entry.kind === 'feedback' ? (
+        <SendError error={retrying.error ?? entry.error} />
+      ) : (
+        <ErrorNotice error={retrying.error ?? entry.error} />
+      )}
       {Object.entries(entry.error.fields ?? {}).map(
         ([field, problem]) =>
           problem && (

@@ -45,7 +45,9 @@ export function ErrorNotice({
           variant="plain"
           icon="bug-outline"
           label={t('feedback.reportThis')}
-          onPress={() => void openReportForm('bug', errorReport(error, message))}
+          onPress={() =>
+            void openReportForm('bug', errorReport(error, message))
+          }
         />
       )}
     </Stack>

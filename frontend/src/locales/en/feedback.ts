@@ -10,15 +10,25 @@ export const feedback = {
     enquiryTopic: 'What is it about?',
     subject: 'Subject',
     message: 'Message',
-    messageHint: 'To speak instead of typing, tap the microphone on your keyboard.',
+    messageHint:
+      'To speak instead of typing, tap the microphone on your keyboard.',
     severity: 'How bad is it?',
     send: 'Send',
-    tooOften: 'Too many reports in one hour. This one is kept on the phone; send it later.',
+    tooOften:
+      'Too many reports in one hour. This one is kept on the phone; send it later.',
   },
-  severity: { blocking: "I can't work", slowing: 'It slows me down', minor: 'It is minor' },
+  severity: {
+    blocking: "I can't work",
+    slowing: 'It slows me down',
+    minor: 'It is minor',
+  },
   statusLabel: 'Status',
   status: { open: 'Open', answered: 'Answered', closed: 'Closed' },
-  link: { request: 'About a request', delivery: 'About a delivery', remove: 'Remove the link' },
+  link: {
+    request: 'About a request',
+    delivery: 'About a delivery',
+    remove: 'Remove the link',
+  },
   picture: {
     title: 'Screenshot',
     lastScreen: 'Add the screen I was on',
@@ -38,7 +48,8 @@ export const feedback = {
     undo: 'Undo',
     save: 'Save',
     leaveTitle: 'Discard your marks?',
-    leaveMessage: 'The picture will stay as it was, and what you just blacked out will show.',
+    leaveMessage:
+      'The picture will stay as it was, and what you just blacked out will show.',
   },
   diagnostics: {
     include: 'Send details of this phone',
@@ -62,19 +73,30 @@ export const feedback = {
     failedCalls: 'Last failed calls',
     noAnswer: 'no answer',
   },
-  permission: { granted: 'Allowed', denied: 'Refused', undetermined: 'Not asked yet', unknown: 'Not known' },
+  permission: {
+    granted: 'Allowed',
+    denied: 'Refused',
+    undetermined: 'Not asked yet',
+    unknown: 'Not known',
+  },
   sent: {
     sending: 'Sending',
-    waiting: 'It is safe on this phone, and goes by itself when there is a signal. You can leave this screen.',
+    waiting:
+      'It is safe on this phone, and goes by itself when there is a signal. You can leave this screen.',
     title: 'Sent',
-    message: 'We will tell you when there is an answer. You can read it in My reports.',
+    message:
+      'We will tell you when there is an answer. You can read it in My reports.',
     noPicture: 'Your words arrived, but the picture could not be sent.',
     done: 'Done',
   },
-  error: { subject: 'The app showed an error', message: 'The app said: “{{shown}}”' },
+  error: {
+    subject: 'The app showed an error',
+    message: 'The app said: “{{shown}}”',
+  },
   crash: {
     title: 'The app stopped working',
-    message: 'This is our fault. Your drafts and what is waiting to send are safe.',
+    message:
+      'This is our fault. Your drafts and what is waiting to send are safe.',
     restart: 'Start again',
   },
   signedOut: {
@@ -108,16 +130,41 @@ export const feedback = {
     waiting: 'Enquiries to answer: {{count}}',
     oldest: 'Oldest: {{age}}',
     empty: 'No enquiries here',
-    emptyHint: 'Questions from your sheds, and from vendors about their deliveries, come here.',
+    emptyHint:
+      'Questions from your sheds, and from vendors about their deliveries, come here.',
   },
-  readyTitle: 'Ready answers, written in {{language}}',
+  readyIn: {
+    en: 'Ready answers, written in English',
+    gu: 'Ready answers, written in Gujarati',
+  },
   ready: {
-    looking: { name: 'Looking into it', text: 'Thank you for telling us. We are looking into it and will write again soon.' },
-    more: { name: 'Tell us more', text: 'Please tell us a little more: what happened, and on which day?' },
-    update: { name: 'Update the app', text: 'Please install the newest version of the app and try again.' },
-    fixed: { name: 'Fixed', text: 'This is fixed now. Please try again, and write back if it still happens.' },
-    calling: { name: 'Will phone', text: 'We will phone you about this today.' },
-    coming: { name: 'On its way', text: 'We have spoken to the vendor. The fodder is on its way.' },
-    changed: { name: 'Change made', text: 'We have made the change that you asked for.' },
+    looking: {
+      name: 'Looking into it',
+      text: 'Thank you for telling us. We are looking into it and will write again soon.',
+    },
+    more: {
+      name: 'Tell us more',
+      text: 'Please tell us a little more: what happened, and on which day?',
+    },
+    update: {
+      name: 'Update the app',
+      text: 'Please install the newest version of the app and try again.',
+    },
+    fixed: {
+      name: 'Fixed',
+      text: 'This is fixed now. Please try again, and write back if it still happens.',
+    },
+    calling: {
+      name: 'Will phone',
+      text: 'We will phone you about this today.',
+    },
+    coming: {
+      name: 'On its way',
+      text: 'We have spoken to the vendor. The fodder is on its way.',
+    },
+    changed: {
+      name: 'Change made',
+      text: 'We have made the change that you asked for.',
+    },
   },
 };

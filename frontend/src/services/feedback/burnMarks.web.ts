@@ -1,6 +1,10 @@
 import { boxOf, type Drawing, pathOf, PEN_COLOR, penWidthFor } from './marks';
 
-export async function burnMarks({ uri, size, marks }: Drawing): Promise<string> {
+export async function burnMarks({
+  uri,
+  size,
+  marks,
+}: Drawing): Promise<string> {
   const picture = new Image();
   picture.src = uri;
   await picture.decode();

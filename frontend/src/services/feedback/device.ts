@@ -17,7 +17,9 @@ export function describeDevice(): { device: string; os: string } {
 }
 
 /** Only looks: it never asks the user for anything. */
-export async function permissionFor(ability: Ability): Promise<PermissionState> {
+export async function permissionFor(
+  ability: Ability,
+): Promise<PermissionState> {
   const read = {
     camera: Camera.getCameraPermissionsAsync,
     location: Location.getForegroundPermissionsAsync,

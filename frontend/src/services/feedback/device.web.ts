@@ -10,7 +10,9 @@ export function describeDevice(): { device: string; os: string } {
   };
 }
 
-export async function permissionFor(ability: Ability): Promise<PermissionState> {
+export async function permissionFor(
+  ability: Ability,
+): Promise<PermissionState> {
   if (ability === 'backgroundLocation') return 'unknown';
   const name = ability === 'location' ? 'geolocation' : ability;
   const { state } = await navigator.permissions.query({ name });

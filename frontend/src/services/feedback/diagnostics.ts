@@ -21,14 +21,19 @@ sessionStore.subscribe((session) => {
 /** Takes the route's segments, such as `[id]`, which hold no values. */
 export function noteScreen(segments: string[]): void {
   const screen = `/${segments.filter((part) => !part.startsWith('(')).join('/')}`;
-  if (screen === screens.at(-1) || /^\/(feedback\/(bug|enquiry))?$/.test(screen))
+  if (
+    screen === screens.at(-1) ||
+    /^\/(feedback\/(bug|enquiry))?$/.test(screen)
+  )
     return;
   screens = [...screens, screen].slice(-FEEDBACK_LIMITS.diagnosticList);
 }
 
 /** For whoever fixes it: what was thrown, or the server's refusal. */
 export function describeError(error: unknown): string {
-  const { code, status, name, message } = error as Partial<ErrorDetails & Error>;
+  const { code, status, name, message } = error as Partial<
+    ErrorDetails & Error
+  >;
   return withoutSecrets(
     status === undefined
       ? `${name ?? 'Error'}: ${message ?? String(error)}`

@@ -12,7 +12,9 @@ export default function ReportThread(): ReactElement {
   const query = useReport(id);
   return (
     <Screen
-      title={t(query.data ? `outbox.item.${query.data.kind}` : 'common.menu.reports')}
+      title={t(
+        query.data ? `outbox.item.${query.data.kind}` : 'common.menu.reports',
+      )}
       subtitle={query.data?.reference}
       onRefresh={query.refresh}
     >

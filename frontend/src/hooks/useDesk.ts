@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { api, type Params } from '@/services/api/client';
+import type { Schema } from '@/types/api';
+import { type ApiAction, useApiAction } from './useApiAction';
+import { type ApiQuery, useApiQuery } from './useApiQuery';
+import { type Download, useDownload } from './useDownload';
+import { usePagedQuery } from './usePagedQuery';
+
+const TYPING_PAUSE_MS = 300;
+
+export function useDeskFigures(): ApiQuery<Schema<'DeskFiguresDto'>> {
+  return useApiQuery('/feedback/figures');
+}
+
+/** The admins to whom a report can be assigned. */
+export function useDeskStaff(): Schema<'UserDto'>[] {
+  const { items } = usePagedQuery<Schema<'UserDto'>>(
+    '/admin/users',
+    { role: 'admin', limit: 200 },
+    { poll: false },
+  );
+  return items.filter(({ active, readOnly }) => active && !readOnly);
+}
+
+export function useDeskReply(): ApiAction<
+  Schema<'FeedbackReplyBody'> & { id: string },
+  Schema<'FeedbackReplyDto'>
+> {
+  return useApiAction(({ id, ...body }, options) =>
+    api.post(`/feedback/${id}/replies`, body, options),
+  );
+}
+
+export function useDeskExport(
+  filters: Params,
+): Omit<Download, 'start'> & { start: () => void } {
+  const download = useDownload();
+  return {
+    ...download,
+    start: () =>
+      download.start({
+        path: '/feedback/export.csv',
+        params: filters,
+        fileName: 'reports.csv',
+      }),
+  };
+}
+
+/** What was typed, once the typing has paused. */
+export function useSettledText(typed: string): string {
+  const [settled, setSettled] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  return settled.trim();
+}
