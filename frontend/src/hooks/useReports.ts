@@ -50,6 +50,5 @@ export function useLinkedRecord({
   );
   if (!data) return undefined;
   const day = 'scheduledDate' in data ? data.scheduledDate : data.startDate;
-  const { nameEn: name, nameGu } = data.fodder;
-  return { ...data, day, fodder: { name, nameGu } };
+  return { ...data, day };
 }

@@ -56,7 +56,7 @@ export function FilterBar({ filters }: { filters: DeskFilters }): ReactElement {
   ];
 
   return (
-    <Card role="search">
+    <Card>
       <Row wrap gap="md" align="flex-end">
         <View style={styles.search}>
           <TextField
