@@ -1,12 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
-import {
-  FEEDBACK_LIMITS,
-  type PermissionState,
-  withoutSecrets,
-} from '#rules/feedback';
+import { FEEDBACK_LIMITS, type PermissionState } from '#rules/feedback';
 import type { Diagnostics } from '@/types/reports';
-import type { ErrorDetails } from '../api/errors';
 import { recentFailedCalls } from '../api/failedCalls';
 import { sessionStore } from '../session/sessionStore';
 import { type Ability, describeDevice, permissionFor } from './device';
@@ -27,18 +22,6 @@ export function noteScreen(segments: string[]): void {
   )
     return;
   screens = [...screens, screen].slice(-FEEDBACK_LIMITS.diagnosticList);
-}
-
-/** For whoever fixes it: what was thrown, or the server's refusal. */
-export function describeError(error: unknown): string {
-  const { code, status, name, message } = error as Partial<
-    ErrorDetails & Error
-  >;
-  return withoutSecrets(
-    status === undefined
-      ? `${name ?? 'Error'}: ${message ?? String(error)}`
-      : `${code} (${status})`,
-  );
 }
 
 /** Any part of a path that is not a plain word is some record's id. */
