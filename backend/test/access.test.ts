@@ -118,6 +118,12 @@ const ROUTES = [
       }),
     ],
   ]),
+  ['GET /admin/imports/{kind}/template.xlsx', ADMINS, () => ({ id: 'users' })],
+  [
+    'POST /admin/imports/{kind}',
+    ['admin'],
+    () => ({ id: 'villages', file: Buffer.from('name,district\nNew,Anand') }),
+  ],
   ['GET /fodder-types', SIGNED_IN],
   ['GET /vendors', [...SUPERVISORS, ...ADMINS]],
   ['GET /villages', [...KEEPERS, ...SUPERVISORS, ...ADMINS]],

@@ -209,9 +209,7 @@ export class AdminController {
     @Param('id') id: string,
     @Body() body: VehicleChanges,
   ): Promise<VehicleDto> {
-    await this.db.transaction((tx) =>
-      this.vehicles.update(tx, caller, id, body),
-    );
+    await this.db.transaction((tx) => this.vehicles.update(tx, id, body));
     return this.vehicles.get(caller, id);
   }
 }

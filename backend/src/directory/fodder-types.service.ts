@@ -1,22 +1,35 @@
 import { Injectable } from '@nestjs/common';
 import { Database, type Transaction } from '../database/database';
-import { newId } from '../database/ids';
 import { readPage } from '../database/paging';
-import { allOf, containsText, sql } from '../database/sql';
+import { allOf, sql } from '../database/sql';
+import type { FodderType } from '../generated/mysql/client';
 import { found } from '../http/api-error';
+import { idsFound } from './batches';
 import type { DirectoryQuery } from './dto/directory.dto';
 import type {
   FodderTypeBody,
-  FodderTypeChanges,
   FodderTypeDto,
   FodderTypePage,
 } from './dto/fodder-type.dto';
 import { OPEN_REQUEST } from './open-work';
+import {
+  type Check,
+  deactivates,
+  type Draft,
+  idsOf,
+  RecordKeeper,
+} from './record-keeper';
 import { refuseIfUsed } from './references';
+import { matching } from './search';
 
 @Injectable()
-export class FodderTypesService {
-  constructor(private readonly db: Database) {}
+export class FodderTypesService extends RecordKeeper<
+  'FodderType',
+  FodderTypeBody
+> {
+  constructor(db: Database) {
+    super(db, 'FodderType');
+  }
 
   list(
     query: DirectoryQuery,
@@ -24,7 +37,7 @@ export class FodderTypesService {
   ): Promise<FodderTypePage> {
     const where = allOf(
       onlyActive && sql`active = 1`,
-      query.q && containsText(['nameEn', 'nameGu'], query.q),
+      matching(query, 'FodderType', ['nameEn', 'nameGu']),
     );
     return readPage(
       this.db,
@@ -45,27 +58,16 @@ export class FodderTypesService {
     return found(await this.db.client.fodderType.findUnique({ where: { id } }));
   }
 
-  async create(tx: Transaction, body: FodderTypeBody): Promise<string> {
-    const { id } = await tx.fodderType.create({
-      data: { id: newId(), ...body },
-    });
-    return id;
-  }
-
-  async update(
+  protected async checkFor(
     tx: Transaction,
-    id: string,
-    changes: FodderTypeChanges,
-  ): Promise<void> {
-    await this.db.lock(tx, 'FodderType', id);
-    found(await tx.fodderType.findUnique({ where: { id } }));
-    if (changes.active === false) {
-      refuseIfUsed({
-        requests: await tx.fodderRequest.findFirst({
-          where: { fodderTypeId: id, ...OPEN_REQUEST },
-        }),
-      });
-    }
-    await tx.fodderType.update({ where: { id }, data: changes });
+    drafts: Draft<FodderType>[],
+  ): Promise<Check<FodderType, FodderTypeBody>> {
+    const retired = idsOf(drafts.filter(deactivates));
+    const requested = await idsFound(retired, 'id', (id) =>
+      tx.fodderType.findMany({
+        where: { id, requests: { some: OPEN_REQUEST } },
+      }),
+    );
+    return ({ after }) => refuseIfUsed({ requests: requested.has(after.id) });
   }
 }

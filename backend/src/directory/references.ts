@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { Dependant } from '#rules/directory';
 import type { Role } from '#rules/enums';
 import { Database, type Transaction } from '../database/database';
 import type { FodderType, Shed, User } from '../generated/mysql/client';
@@ -13,9 +14,23 @@ export function activeRecord<Kept extends { active: boolean }>(
   return record;
 }
 
+export function activeUser(
+  field: string,
+  record: User | null | undefined,
+  role: Role,
+): User {
+  const user = activeRecord(field, record);
+  if (user.role !== role) throw invalidInput({ [field]: 'wrong_role' });
+  return user;
+}
+
 /** A 409 that names what still depends on the record. */
-export function refuseIfUsed(dependants: Record<string, unknown>): void {
-  const usedBy = Object.keys(dependants).filter((kind) => dependants[kind]);
+export function refuseIfUsed(
+  dependants: Partial<Record<Dependant, boolean>>,
+): void {
+  const usedBy = Object.entries(dependants).flatMap(([kind, isUsed]) =>
+    isUsed ? [kind] : [],
+  );
   if (usedBy.length > 0)
     throw new ApiError(
       'in_use',
@@ -39,12 +54,7 @@ export class References {
     role: Role,
   ): Promise<User> {
     await this.db.lock(tx, 'User', id);
-    const user = activeRecord(
-      field,
-      await tx.user.findUnique({ where: { id } }),
-    );
-    if (user.role !== role) throw invalidInput({ [field]: 'wrong_role' });
-    return user;
+    return activeUser(field, await tx.user.findUnique({ where: { id } }), role);
   }
 
   async shed(tx: Transaction, id: string): Promise<Shed> {

@@ -1,23 +1,36 @@
 import { Injectable } from '@nestjs/common';
+import { OPEN_STATUSES } from '#rules/transitions';
 import type { Caller } from '../access/caller';
 import { visible, visibleTo } from '../access/visibility';
 import { Database, type Transaction } from '../database/database';
-import { newId } from '../database/ids';
 import { readPage } from '../database/paging';
-import { allOf, containsText, join, sql } from '../database/sql';
+import { allOf, join, literals, sql } from '../database/sql';
+import type { Shed } from '../generated/mysql/client';
 import { found, invalidInput } from '../http/api-error';
+import { idsFound, lockedRecords } from './batches';
 import type { ContactDto } from './dto/directory.dto';
 import type {
   ShedBody,
-  ShedChanges,
   ShedDto,
   ShedPage,
   ShedQuery,
   ShedVillageDto,
 } from './dto/shed.dto';
-import { OPEN_DELIVERY, OPEN_REQUEST } from './open-work';
-import { References, refuseIfUsed } from './references';
-import { VillageSets } from './village-sets.service';
+import { OPEN_REQUEST } from './open-work';
+import {
+  changes,
+  type Check,
+  deactivates,
+  type Draft,
+  type Fields,
+  idsOf,
+  RecordKeeper,
+} from './record-keeper';
+import { activeRecord, activeUser, refuseIfUsed } from './references';
+import { matching } from './search';
+import { villageSetIdOf, VillageSets } from './village-sets.service';
+
+type ShedDraft = Draft<Shed, ShedBody>;
 
 type ShedRow = Omit<
   ShedDto,
@@ -34,20 +47,21 @@ const SELECT = sql`
   FROM Shed s JOIN User u ON u.id = s.supervisorId`;
 
 @Injectable()
-export class ShedsService {
+export class ShedsService extends RecordKeeper<'Shed', ShedBody> {
   constructor(
-    private readonly db: Database,
-    private readonly references: References,
+    db: Database,
     private readonly sets: VillageSets,
-  ) {}
+  ) {
+    super(db, 'Shed');
+  }
 
   async list(caller: Caller, query: ShedQuery): Promise<ShedPage> {
-    const { q, villageId } = query;
+    const { villageId } = query;
     const where = allOf(
       visibleTo(caller, 's', 'id'),
       villageId &&
         sql`s.villageSetId IN (SELECT setId FROM VillageSetMember WHERE villageId = ${villageId})`,
-      q && containsText(['s.code', 's.name', 's.nameGu'], q),
+      matching(query, 's', ['s.code', 's.name', 's.nameGu']),
     );
     const page = await readPage(
       this.db,
@@ -74,71 +88,88 @@ export class ShedsService {
     return shed;
   }
 
-  async create(
+  protected override merge(
+    shed: Shed,
+    { villageIds, ...fields }: Fields<ShedBody>,
+  ): Shed {
+    return {
+      ...shed,
+      ...fields,
+      ...(fields.code && { codeKey: fields.code.toLowerCase() }),
+      ...(villageIds && { villageSetId: villageSetIdOf(villageIds) }),
+    };
+  }
+
+  protected async checkFor(
     tx: Transaction,
-    { villageIds, ...fields }: ShedBody,
-  ): Promise<string> {
-    const id = newId();
-    await this.references.user(
-      tx,
-      'supervisorId',
-      fields.supervisorId,
-      'supervisor',
+    drafts: ShedDraft[],
+  ): Promise<Check<Shed, ShedBody>> {
+    const sheds = drafts.map(({ after }) => after);
+    const userIds = sheds.map(({ supervisorId }) => supervisorId);
+    const users = await lockedRecords(this.db, tx, 'User', userIds);
+    const holders = await tx.shed.findMany({
+      where: { codeKey: { in: sheds.map(({ codeKey }) => codeKey) } },
+    });
+    const holderOf = new Map(holders.map(({ codeKey, id }) => [codeKey, id]));
+
+    const storedSetIds = drafts.flatMap(
+      ({ before }) => before?.villageSetId ?? [],
     );
-    const codeKey = await this.freeCodeKey(tx, id, fields.code);
-    await tx.shed.create({
-      data: {
-        id,
-        ...fields,
-        codeKey,
-        villageSetId: await this.sets.idFor(tx, villageIds),
-      },
-    });
-    return id;
+    const members = await this.sets.membersOf(tx, storedSetIds);
+    const villageIdsOf = ({ fields, after }: ShedDraft): string[] =>
+      fields.villageIds ?? members.get(after.villageSetId) ?? [];
+    const villages = await lockedRecords(
+      this.db,
+      tx,
+      'Village',
+      drafts.flatMap(villageIdsOf),
+    );
+
+    const retired = idsOf(drafts.filter(deactivates));
+    const requesting = await idsFound(retired, 'id', (id) =>
+      tx.shed.findMany({ where: { id, requests: { some: OPEN_REQUEST } } }),
+    );
+
+    return (draft) => {
+      const { before, after } = draft;
+      // A deactivated shed may keep a supervisor and villages that have left too.
+      if (after.active || after.supervisorId !== before?.supervisorId)
+        activeUser('supervisorId', users.get(after.supervisorId), 'supervisor');
+      if (after.active || after.villageSetId !== before?.villageSetId)
+        for (const id of villageIdsOf(draft))
+          activeRecord('villageIds', villages.get(id));
+      if ((holderOf.get(after.codeKey) ?? after.id) !== after.id)
+        throw invalidInput({ code: 'taken' });
+      refuseIfUsed({ requests: requesting.has(after.id) });
+    };
   }
 
-  async update(
+  protected override beforeWrite(
     tx: Transaction,
-    id: string,
-    { villageIds, ...fields }: ShedChanges,
+    drafts: ShedDraft[],
   ): Promise<void> {
-    await this.db.lock(tx, 'Shed', id);
-    const before = found(await tx.shed.findUnique({ where: { id } }));
-    const shed = { ...before, ...fields };
-
-    if (shed.active || shed.supervisorId !== before.supervisorId)
-      await this.references.user(
-        tx,
-        'supervisorId',
-        shed.supervisorId,
-        'supervisor',
-      );
-    if (!shed.active)
-      refuseIfUsed({
-        requests: await tx.fodderRequest.findFirst({
-          where: { shedId: id, ...OPEN_REQUEST },
-        }),
-      });
-    if (villageIds) shed.villageSetId = await this.sets.idFor(tx, villageIds);
-    shed.codeKey = await this.freeCodeKey(tx, id, shed.code);
-    await tx.shed.update({ where: { id }, data: shed });
-
-    const { villageSetId, cattleCount } = shed;
-    await tx.delivery.updateMany({
-      where: { shedId: id, ...OPEN_DELIVERY },
-      data: { villageSetId, cattleCount },
-    });
+    return this.sets.store(
+      tx,
+      drafts.flatMap(({ fields }) =>
+        fields.villageIds ? [fields.villageIds] : [],
+      ),
+    );
   }
 
-  private async freeCodeKey(
+  /** Open deliveries follow their shed; delivered ones keep what they had. */
+  protected override async afterWrite(
     tx: Transaction,
-    id: string,
-    code: string,
-  ): Promise<string> {
-    const codeKey = code.toLowerCase();
-    if (await tx.shed.findFirst({ where: { codeKey, id: { not: id } } }))
-      throw invalidInput({ code: 'taken' });
-    return codeKey;
+    drafts: ShedDraft[],
+  ): Promise<void> {
+    const ids = idsOf(
+      drafts.filter((draft) => changes(draft, 'villageSetId', 'cattleCount')),
+    );
+    if (ids.length === 0) return;
+    await tx.$executeRaw`
+      UPDATE Delivery SET
+        villageSetId = (SELECT s.villageSetId FROM Shed s WHERE s.id = Delivery.shedId),
+        cattleCount = (SELECT s.cattleCount FROM Shed s WHERE s.id = Delivery.shedId)
+      WHERE shedId IN (${join(ids)}) AND status IN ${literals(OPEN_STATUSES)}`;
   }
 
   private async withPeopleAndPlaces(sheds: ShedRow[]): Promise<ShedDto[]> {

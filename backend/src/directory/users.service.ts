@@ -1,52 +1,56 @@
 import { Injectable } from '@nestjs/common';
 import { normalizePhone } from '#rules/phones';
 import { Database, type Transaction } from '../database/database';
-import { newId } from '../database/ids';
 import { readPage } from '../database/paging';
-import { allOf, containsText, join, sql } from '../database/sql';
+import { allOf, join, sql } from '../database/sql';
 import type { User } from '../generated/mysql/client';
-import { found, invalidInput, refuseProblems } from '../http/api-error';
+import { found } from '../http/api-error';
 import type { PageQuery } from '../http/page.dto';
 import type {
   UserBody,
-  UserChanges,
   UserDto,
   UserPage,
   UserQuery,
   VendorDto,
   VendorPage,
 } from './dto/user.dto';
-import { UNSETTLED_DELIVERY } from './open-work';
-import { References, refuseIfUsed } from './references';
+import {
+  changes,
+  type Check,
+  deactivates,
+  type Draft,
+  type Fields,
+  idsOf,
+  RecordKeeper,
+} from './record-keeper';
+import { matching } from './search';
+import { userCheckFor } from './user-rules';
 
 type UserRow = Omit<UserDto, 'villageIds' | 'readOnly' | 'active'> & {
   readOnly: number;
   active: number;
 };
-type Account = Pick<
-  User,
-  'id' | 'phone' | 'name' | 'role' | 'shedId' | 'readOnly' | 'active'
->;
 
 const SELECT = sql`
   SELECT u.id, u.phone, u.name, u.role, u.language, u.shedId, s.name AS shedName, s.nameGu AS shedNameGu, u.readOnly, u.active
   FROM User u LEFT JOIN Shed s ON s.id = u.shedId`;
 
-const isManager = (user: Account): boolean =>
-  user.active && user.role === 'admin' && !user.readOnly;
+const NO_POST = { shedId: null, readOnly: false };
 
 @Injectable()
-export class UsersService {
-  constructor(
-    private readonly db: Database,
-    private readonly references: References,
-  ) {}
+export class UsersService extends RecordKeeper<'User', UserBody> {
+  constructor(db: Database) {
+    super(db, 'User', NO_POST);
+  }
 
   async list(query: UserQuery): Promise<UserPage> {
-    const { q, role } = query;
+    const { q = '', role, active } = query;
     const where = allOf(
       role && sql`u.role = ${role}`,
-      q && containsText(['u.name', 'u.phone'], normalizePhone(q) ?? q),
+      matching({ q: normalizePhone(q) ?? q, active }, 'u', [
+        'u.name',
+        'u.phone',
+      ]),
     );
     const page = await readPage(
       this.db,
@@ -87,96 +91,31 @@ export class UsersService {
     return found(user);
   }
 
-  async create(tx: Transaction, body: UserBody): Promise<string> {
-    const user: Account = {
-      id: newId(),
-      shedId: null,
-      readOnly: false,
-      active: true,
-      ...body,
-    };
-    await this.check(tx, user);
-    await tx.user.create({ data: user });
-    return user.id;
+  protected override merge(user: User, fields: Fields<UserBody>): User {
+    const keepsRole = (fields.role ?? user.role) === user.role;
+    return { ...user, ...(!keepsRole && NO_POST), ...fields };
   }
 
-  async update(
+  protected checkFor(
     tx: Transaction,
-    id: string,
-    changes: UserChanges,
-  ): Promise<void> {
-    await this.db.lock(tx, 'User', id);
-    const before = found(await tx.user.findUnique({ where: { id } }));
-    const roleChanges = (changes.role ?? before.role) !== before.role;
-    const user = {
-      ...before,
-      ...(roleChanges && { shedId: null, readOnly: false }),
-      ...changes,
-    };
-
-    await this.check(tx, user);
-    if (roleChanges || (before.active && !user.active))
-      await this.refuseIfNeeded(tx, before);
-    if (isManager(before) && !isManager(user))
-      await this.refuseIfLastManager(tx, id);
-    await tx.user.update({ where: { id }, data: user });
-
-    // Signing in again clears the phone's cached lists and codes.
-    const accessChanges =
-      roleChanges ||
-      !user.active ||
-      user.phone !== before.phone ||
-      user.shedId !== before.shedId;
-    if (accessChanges) await tx.session.deleteMany({ where: { userId: id } });
+    drafts: Draft<User>[],
+  ): Promise<Check<User, UserBody>> {
+    return userCheckFor(this.db, tx, drafts);
   }
 
-  private async check(tx: Transaction, user: Account): Promise<void> {
-    const needsShed = user.role === 'cowshed';
-    if (needsShed !== (user.shedId !== null))
-      throw invalidInput({ shedId: needsShed ? 'required' : 'not_allowed' });
-    const sameNumber = await tx.user.findUnique({
-      where: { phone: user.phone },
-    });
-    refuseProblems({
-      phone: sameNumber && sameNumber.id !== user.id ? 'taken' : undefined,
-      readOnly:
-        user.readOnly && user.role !== 'admin' ? 'not_allowed' : undefined,
-    });
-    if (user.shedId && user.active) await this.references.shed(tx, user.shedId);
-  }
-
-  private async refuseIfNeeded(
+  /** Signing in again clears the phone's cached lists and codes. */
+  protected override async afterWrite(
     tx: Transaction,
-    { id, shedId }: Account,
+    drafts: Draft<User>[],
   ): Promise<void> {
-    const isLastKeeper =
-      shedId &&
-      !(await tx.user.findFirst({
-        where: { shedId, active: true, id: { not: id } },
-      }));
-    refuseIfUsed({
-      sheds: await tx.shed.findFirst({
-        where: { supervisorId: id, active: true },
-      }),
-      // Without a user at the shed, nobody could read the codes.
-      deliveries: await tx.delivery.findFirst({
-        where: isLastKeeper
-          ? { shedId, code: { isNot: null }, ...UNSETTLED_DELIVERY }
-          : { vendorId: id, ...UNSETTLED_DELIVERY },
-      }),
-    });
-  }
-
-  private async refuseIfLastManager(
-    tx: Transaction,
-    id: string,
-  ): Promise<void> {
-    // Two admins must not remove each other at once.
-    await this.db.lock(tx, 'Installation', '1');
-    const other = await tx.user.findFirst({
-      where: { role: 'admin', active: true, readOnly: false, id: { not: id } },
-    });
-    refuseIfUsed({ programme: !other });
+    const signedOut = drafts.filter(
+      (draft) =>
+        deactivates(draft) || changes(draft, 'role', 'phone', 'shedId'),
+    );
+    if (signedOut.length > 0)
+      await tx.session.deleteMany({
+        where: { userId: { in: idsOf(signedOut) } },
+      });
   }
 
   private async withVillages(users: UserRow[]): Promise<UserDto[]> {

@@ -40,7 +40,7 @@ export class VehiclesController {
     @Body() body: DriverChanges,
   ): Promise<VehicleDto> {
     await this.db.transaction((tx) =>
-      this.vehicles.update(tx, caller, id, body),
+      this.vehicles.changeDriver(tx, caller, id, body),
     );
     return this.vehicles.get(caller, id);
   }

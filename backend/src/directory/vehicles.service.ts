@@ -5,18 +5,29 @@ import { visible, visibleTo } from '../access/visibility';
 import { Changes } from '../changes/changes.service';
 import { Clock } from '../config/clock';
 import { Database, type Transaction } from '../database/database';
-import { newId } from '../database/ids';
 import { readPage } from '../database/paging';
-import { allOf, containsText, sql } from '../database/sql';
+import { allOf, sql } from '../database/sql';
+import type { Vehicle } from '../generated/mysql/client';
 import { ApiError, invalidInput } from '../http/api-error';
+import { idsFound, lockedRecords } from './batches';
 import type { DirectoryQuery } from './dto/directory.dto';
 import type {
+  DriverChanges,
   VehicleBody,
-  VehicleChanges,
   VehicleDto,
   VehiclePage,
 } from './dto/vehicle.dto';
-import { References, refuseIfUsed } from './references';
+import {
+  changes,
+  type Check,
+  deactivates,
+  type Draft,
+  type Fields,
+  idsOf,
+  RecordKeeper,
+} from './record-keeper';
+import { activeUser, refuseIfUsed } from './references';
+import { matching } from './search';
 
 type VehicleRow = Omit<VehicleDto, 'active'> & { active: number };
 
@@ -33,24 +44,32 @@ const toVehicle = (row: VehicleRow): VehicleDto => ({
 export const regKeyOf = (regNumber: string): string =>
   regNumber.toUpperCase().replace(/[\s.-]/g, '');
 
+const leavesVendor = (draft: Draft<Vehicle>): boolean =>
+  deactivates(draft) || changes(draft, 'vendorId');
+
+const plateOf = ({ vendorId, regKey }: Vehicle): string =>
+  `${vendorId} ${regKey}`;
+
 @Injectable()
-export class VehiclesService {
+export class VehiclesService extends RecordKeeper<'Vehicle', VehicleBody> {
   constructor(
-    private readonly db: Database,
+    db: Database,
     private readonly changes: Changes,
     private readonly clock: Clock,
-    private readonly references: References,
-  ) {}
+  ) {
+    super(db, 'Vehicle');
+  }
 
   list(caller: Caller, query: DirectoryQuery): Promise<VehiclePage> {
     const where = allOf(
       visibleTo(caller, 'v'),
       caller.role === 'vendor' && sql`v.active = 1`,
-      query.q &&
-        containsText(
-          ['v.regNumber', 'v.regKey', 'v.driverName', 'u.name'],
-          query.q,
-        ),
+      matching(query, 'v', [
+        'v.regNumber',
+        'v.regKey',
+        'v.driverName',
+        'u.name',
+      ]),
     );
     return readPage(
       this.db,
@@ -69,46 +88,15 @@ export class VehiclesService {
     );
   }
 
-  async create(tx: Transaction, body: VehicleBody): Promise<string> {
-    const vehicle = { id: newId(), ...body };
-    await this.references.user(tx, 'vendorId', body.vendorId, 'vendor');
-    await tx.vehicle.create({
-      data: { ...vehicle, regKey: await this.freeRegKey(tx, vehicle) },
-    });
-    return vehicle.id;
-  }
-
-  async update(
+  async changeDriver(
     tx: Transaction,
     caller: Caller,
     id: string,
-    changes: VehicleChanges,
+    driver: DriverChanges,
   ): Promise<void> {
     await this.db.lock(tx, 'Vehicle', id);
-    const before = visible(
-      caller,
-      await tx.vehicle.findUnique({ where: { id } }),
-    );
-    const vehicle = { ...before, ...changes };
-
-    const changesHands = vehicle.vendorId !== before.vendorId;
-    if (changesHands)
-      await this.references.user(tx, 'vendorId', vehicle.vendorId, 'vendor');
-    if (changesHands || !vehicle.active) {
-      const underway = {
-        vendorId: before.vendorId,
-        vehicleId: id,
-        status: { in: [...UNDERWAY_STATUSES] },
-      };
-      refuseIfUsed({
-        deliveries: await tx.delivery.findFirst({ where: underway }),
-      });
-      await tx.vehicleChoice.deleteMany({ where: { vehicleId: id } });
-    }
-    await tx.vehicle.update({
-      where: { id },
-      data: { ...vehicle, regKey: await this.freeRegKey(tx, vehicle) },
-    });
+    visible(caller, await tx.vehicle.findUnique({ where: { id } }));
+    await this.update(tx, id, driver);
   }
 
   /** Makes it the vendor's one vehicle for the day. */
@@ -133,17 +121,54 @@ export class VehiclesService {
     });
   }
 
-  private async freeRegKey(
+  protected override merge(
+    vehicle: Vehicle,
+    fields: Fields<VehicleBody>,
+  ): Vehicle {
+    const merged = { ...vehicle, ...fields };
+    return { ...merged, regKey: regKeyOf(merged.regNumber) };
+  }
+
+  protected async checkFor(
     tx: Transaction,
-    { id, vendorId, regNumber }: VehicleBody & { id: string },
-  ): Promise<string> {
-    const regKey = regKeyOf(regNumber);
-    if (
-      await tx.vehicle.findFirst({
-        where: { vendorId, regKey, id: { not: id } },
-      })
-    )
-      throw invalidInput({ regNumber: 'taken' });
-    return regKey;
+    drafts: Draft<Vehicle>[],
+  ): Promise<Check<Vehicle, VehicleBody>> {
+    const vendorIds = [...new Set(drafts.map(({ after }) => after.vendorId))];
+    const users = await lockedRecords(this.db, tx, 'User', vendorIds);
+    const regKeys = drafts.map(({ after }) => after.regKey);
+    const holders = await tx.vehicle.findMany({
+      where: { vendorId: { in: vendorIds }, regKey: { in: regKeys } },
+    });
+    const holderOf = new Map(holders.map((each) => [plateOf(each), each.id]));
+
+    const leaving = drafts.filter(leavesVendor);
+    const underway = await idsFound(idsOf(leaving), 'vehicleId', (vehicleId) =>
+      tx.delivery.findMany({
+        where: {
+          vendorId: {
+            in: leaving.flatMap(({ before }) => before?.vendorId ?? []),
+          },
+          vehicleId,
+          status: { in: [...UNDERWAY_STATUSES] },
+        },
+      }),
+    );
+
+    return ({ before, after }) => {
+      if (after.vendorId !== before?.vendorId)
+        activeUser('vendorId', users.get(after.vendorId), 'vendor');
+      if ((holderOf.get(plateOf(after)) ?? after.id) !== after.id)
+        throw invalidInput({ regNumber: 'taken' });
+      refuseIfUsed({ deliveries: underway.has(after.id) });
+    };
+  }
+
+  protected override async afterWrite(
+    tx: Transaction,
+    drafts: Draft<Vehicle>[],
+  ): Promise<void> {
+    const gone = idsOf(drafts.filter(leavesVendor));
+    if (gone.length > 0)
+      await tx.vehicleChoice.deleteMany({ where: { vehicleId: { in: gone } } });
   }
 }

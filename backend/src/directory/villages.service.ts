@@ -2,18 +2,23 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/caller';
 import { visibleTo } from '../access/visibility';
 import { Database, type Transaction } from '../database/database';
-import { newId } from '../database/ids';
 import { readPage } from '../database/paging';
-import { allOf, containsText, sql, type Sql } from '../database/sql';
+import { allOf, sql, type Sql } from '../database/sql';
+import type { Village } from '../generated/mysql/client';
 import { found } from '../http/api-error';
+import { idsFound, lockedRecords } from './batches';
 import type { DirectoryQuery } from './dto/directory.dto';
-import type {
-  VillageBody,
-  VillageChanges,
-  VillageDto,
-  VillagePage,
-} from './dto/village.dto';
-import { References, refuseIfUsed } from './references';
+import type { VillageBody, VillageDto, VillagePage } from './dto/village.dto';
+import {
+  changes,
+  type Check,
+  deactivates,
+  type Draft,
+  idsOf,
+  RecordKeeper,
+} from './record-keeper';
+import { activeUser, refuseIfUsed } from './references';
+import { matching } from './search';
 import { VillageSets } from './village-sets.service';
 
 type VillageRow = Omit<VillageDto, 'active'> & { active: number };
@@ -35,17 +40,18 @@ function inJurisdiction(caller: Caller): Sql {
 }
 
 @Injectable()
-export class VillagesService {
+export class VillagesService extends RecordKeeper<'Village', VillageBody> {
   constructor(
-    private readonly db: Database,
-    private readonly references: References,
+    db: Database,
     private readonly sets: VillageSets,
-  ) {}
+  ) {
+    super(db, 'Village');
+  }
 
   list(caller: Caller, query: DirectoryQuery): Promise<VillagePage> {
     const where = allOf(
       caller.role !== 'admin' && inJurisdiction(caller),
-      query.q && containsText(['v.name', 'v.nameGu', 'v.district'], query.q),
+      matching(query, 'v', ['v.name', 'v.nameGu', 'v.district']),
     );
     return readPage(
       this.db,
@@ -70,45 +76,30 @@ export class VillagesService {
     );
   }
 
-  async create(tx: Transaction, body: VillageBody): Promise<string> {
-    if (body.supervisorId)
-      await this.references.user(
-        tx,
-        'supervisorId',
-        body.supervisorId,
-        'supervisor',
-      );
-    const { id } = await tx.village.create({ data: { id: newId(), ...body } });
-    return id;
+  protected async checkFor(
+    tx: Transaction,
+    drafts: Draft<Village>[],
+  ): Promise<Check<Village, VillageBody>> {
+    const userIds = drafts.map(({ after }) => after.supervisorId);
+    const users = await lockedRecords(this.db, tx, 'User', userIds);
+    const retired = idsOf(drafts.filter(deactivates));
+    const served = await idsFound(retired, 'villageId', (villageId) =>
+      tx.villageSetMember.findMany({
+        where: { villageId, set: { sheds: { some: { active: true } } } },
+      }),
+    );
+    return ({ before, after: { id, supervisorId } }) => {
+      if (supervisorId && supervisorId !== before?.supervisorId)
+        activeUser('supervisorId', users.get(supervisorId), 'supervisor');
+      refuseIfUsed({ sheds: served.has(id) });
+    };
   }
 
-  async update(
+  protected override afterWrite(
     tx: Transaction,
-    id: string,
-    changes: VillageChanges,
+    drafts: Draft<Village>[],
   ): Promise<void> {
-    await this.db.lock(tx, 'Village', id);
-    const before = found(await tx.village.findUnique({ where: { id } }));
-    if (changes.supervisorId && changes.supervisorId !== before.supervisorId) {
-      await this.references.user(
-        tx,
-        'supervisorId',
-        changes.supervisorId,
-        'supervisor',
-      );
-    }
-    if (changes.active === false) {
-      refuseIfUsed({
-        sheds: await tx.shed.findFirst({
-          where: {
-            active: true,
-            villageSet: { members: { some: { villageId: id } } },
-          },
-        }),
-      });
-    }
-    const after = await tx.village.update({ where: { id }, data: changes });
-    if (after.name !== before.name || after.nameGu !== before.nameGu)
-      await this.sets.relabel(tx, id);
+    const renamed = drafts.filter((draft) => changes(draft, 'name', 'nameGu'));
+    return this.sets.relabel(tx, idsOf(renamed));
   }
 }

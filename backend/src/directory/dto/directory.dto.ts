@@ -6,6 +6,10 @@ export class DirectoryQuery extends PageQuery {
   /** Part of a name, code or number. */
   @TextField(LIMITS.nameLength, { optional: true })
   q?: string;
+
+  /** Only the active records, or only the deactivated ones. */
+  @FlagField({ optional: true, fromText: true })
+  active?: boolean;
 }
 
 export class ActiveChange {

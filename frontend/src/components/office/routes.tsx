@@ -1,1 +1,31 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { type DirectoryKind, directoryKindOf } from '#rules/directory';
+import { useSession } from '@/hooks/useSession';
+import { DirectoryPage } from './directory/DirectoryPage';
+import { ImportPage } from './directory/ImportPage';
+
 export { OfficeShell } from './OfficeShell';
+
+function useKindParam(): DirectoryKind | undefined {
+  return directoryKindOf(useLocalSearchParams<{ kind: string }>().kind);
+}
+
+export function DirectoryRoute(): ReactElement {
+  const kind = useKindParam();
+  return kind ? (
+    <DirectoryPage key={kind} kind={kind} />
+  ) : (
+    <Redirect href="/office" />
+  );
+}
+
+export function ImportRoute(): ReactElement {
+  const kind = useKindParam();
+  const { user } = useSession();
+  return kind && !user?.readOnly ? (
+    <ImportPage key={kind} kind={kind} />
+  ) : (
+    <Redirect href="/office" />
+  );
+}
