@@ -2,9 +2,11 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type DirectoryKind, directoryKindOf } from '#rules/directory';
 import { useSession } from '@/hooks/useSession';
+import { DeskReportPage } from './desk/DeskReportPage';
 import { DirectoryPage } from './directory/DirectoryPage';
 import { ImportPage } from './directory/ImportPage';
 
+export { DeskPage } from './desk/DeskPage';
 export { OfficeShell } from './OfficeShell';
 
 function useKindParam(): DirectoryKind | undefined {
@@ -28,4 +30,9 @@ export function ImportRoute(): ReactElement {
   ) : (
     <Redirect href="/office" />
   );
+}
+
+export function DeskReportRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <DeskReportPage key={id} id={id} />;
 }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import type { DirectoryKind } from '#rules/directory';
-import { type AdminRecords, useSaveRecord } from '@/hooks/useAdminRecords';
+import {
+  type AdminRecords,
+  useSaveRecord,
+} from '@/hooks/office/useAdminRecords';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { Confirm } from '../../ui/Confirm';
 import { Notice } from '../../ui/Notice';

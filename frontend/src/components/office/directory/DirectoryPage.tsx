@@ -3,8 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectoryKind } from '#rules/directory';
 import { LIMITS } from '#rules/limits';
-import { type AdminRecords, useAdminRecords } from '@/hooks/useAdminRecords';
-import { useDebounced } from '@/hooks/useDebounced';
+import {
+  type AdminRecords,
+  useAdminRecords,
+} from '@/hooks/office/useAdminRecords';
+import { useSettledText } from '@/hooks/useDesk';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { useSession } from '@/hooks/useSession';
 import { Button } from '../../ui/Button';
@@ -31,7 +34,7 @@ export function DirectoryPage({ kind }: { kind: DirectoryKind }): ReactElement {
   const { labelOf } = useKind(kind);
   const [search, setSearch] = useState('');
   const [step, setStep] = useState<Step>();
-  const q = useDebounced(search.trim());
+  const q = useSettledText(search.trim());
   const query = useAdminRecords(kind, { q });
   const close = (): void => setStep(undefined);
 

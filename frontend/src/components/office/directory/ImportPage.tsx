@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { DirectoryKind } from '#rules/directory';
 import { useFormat } from '@/hooks/useFormat';
-import { type ImportCounts, useImport } from '@/hooks/useImport';
+import { type ImportCounts, useImport } from '@/hooks/office/useImport';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '#rules/limits';
-import { useAdminRecords } from '@/hooks/useAdminRecords';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useAdminRecords } from '@/hooks/office/useAdminRecords';
+import { useSettledText } from '@/hooks/useDesk';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { colors, radius, space } from '@/styles/theme';
 import { ErrorNotice } from '../../ui/ErrorNotice';
@@ -91,7 +91,7 @@ function Matches({
 }: MatchesProps): ReactElement {
   const { t } = useOfficeTranslation();
   const { labelOf } = useKind(kind);
-  const q = useDebounced(search);
+  const q = useSettledText(search);
   const query = useAdminRecords(kind, {
     q,
     role,

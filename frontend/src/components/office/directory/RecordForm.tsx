@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectoryKind } from '#rules/directory';
-import { type AdminRecords, useSaveRecord } from '@/hooks/useAdminRecords';
+import {
+  type AdminRecords,
+  useSaveRecord,
+} from '@/hooks/office/useAdminRecords';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';

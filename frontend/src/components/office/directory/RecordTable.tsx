@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DirectoryKind } from '#rules/directory';
-import type { AdminRecords } from '@/hooks/useAdminRecords';
+import type { AdminRecords } from '@/hooks/office/useAdminRecords';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { tints } from '@/styles/theme';
 import { IconButton } from '../../ui/IconButton';

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { DirectoryKind } from '#rules/directory';
 import { FODDER_CATEGORIES, ROLES, UNITS } from '#rules/enums';
 import { formatPhone } from '#rules/phones';
-import type { AdminRecords } from '@/hooks/useAdminRecords';
+import type { AdminRecords } from '@/hooks/office/useAdminRecords';
 import type { Format } from '@/hooks/useFormat';
 import type { Column } from '../DataTable';
 import type { FieldName, FormField, Picked } from './fields';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { DirectoryKind } from '#rules/directory';
-import type { AdminRecords } from '@/hooks/useAdminRecords';
+import type { AdminRecords } from '@/hooks/office/useAdminRecords';
 import { useFormat } from '@/hooks/useFormat';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { describeKinds, type Description } from './kinds';

@@ -9,8 +9,8 @@ import { api } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import { newId } from '@/services/ids';
 import type { Schema } from '@/types/api';
-import { useApiAction } from './useApiAction';
-import { useDownload } from './useDownload';
+import { useApiAction } from '../useApiAction';
+import { useDownload } from '../useDownload';
 
 export type ImportCounts = Schema<'ImportResultDto'>;
 

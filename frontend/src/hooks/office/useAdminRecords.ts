@@ -1,8 +1,8 @@
 import type { DirectoryKind } from '#rules/directory';
 import { api, type Params } from '@/services/api/client';
 import type { Schema } from '@/types/api';
-import { type ApiAction, useApiAction } from './useApiAction';
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
+import { type ApiAction, useApiAction } from '../useApiAction';
+import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
 export interface AdminRecords {
   villages: Schema<'VillageDto'>;
