@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { DashboardScreen } from '@/components/dashboards/DashboardScreen';
+import { ShedDashboard } from '@/components/dashboards/shed/ShedDashboard';
 
-export default function ShedDashboard(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.dashboard')} />;
+export default function ShedHome(): ReactElement {
+  return (
+    <DashboardScreen>
+      {({ shed }) => shed && <ShedDashboard shed={shed} />}
+    </DashboardScreen>
+  );
 }

@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { DashboardScreen } from '@/components/dashboards/DashboardScreen';
+import { SupervisorDashboard } from '@/components/dashboards/supervisor/SupervisorDashboard';
 
-export default function SupervisorDashboard(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.dashboard')} />;
+export default function SupervisorHome(): ReactElement {
+  return (
+    <DashboardScreen>
+      {({ supervisor, today }) =>
+        supervisor && (
+          <SupervisorDashboard today={today} supervisor={supervisor} />
+        )
+      }
+    </DashboardScreen>
+  );
 }

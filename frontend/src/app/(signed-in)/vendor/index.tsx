@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { DashboardScreen } from '@/components/dashboards/DashboardScreen';
+import { VendorDashboard } from '@/components/dashboards/vendor/VendorDashboard';
 
-export default function VendorDashboard(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.dashboard')} />;
+export default function VendorHome(): ReactElement {
+  return (
+    <DashboardScreen>
+      {({ vendor }) => vendor && <VendorDashboard vendor={vendor} />}
+    </DashboardScreen>
+  );
 }

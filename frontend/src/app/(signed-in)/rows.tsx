@@ -1,0 +1,1 @@
+export { RowsScreen as default } from '@/components/dashboards/rows/RowsScreen';

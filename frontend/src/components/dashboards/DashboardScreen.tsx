@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDashboard } from '@/hooks/useDashboard';
+import { useSession } from '@/hooks/useSession';
+import { refreshQueries } from '@/services/cache/queries';
+import type { Dashboard } from '@/types/analytics';
+import { QueryView } from '../ui/QueryView';
+import { Screen } from '../ui/Screen';
+import { AsOf } from './parts/AsOf';
+
+export function DashboardScreen({
+  children,
+}: {
+  children: (dashboard: Dashboard) => ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const query = useDashboard();
+  return (
+    <Screen
+      title={t('common.tabs.dashboard')}
+      subtitle={useSession().user?.name}
+      onRefresh={refreshQueries}
+    >
+      <QueryView query={query}>
+        {(dashboard) => (
+          <>
+            <AsOf instant={dashboard.asOf} />
+            {children(dashboard)}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

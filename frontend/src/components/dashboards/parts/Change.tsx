@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { colors, tints } from '@/styles/theme';
+
+interface ChangeProps {
+  now: number | null;
+  before: number | null;
+  show: (value: number) => string;
+  /** Which way is good news. Without one, neither is. */
+  better?: 'up' | 'down';
+}
+
+/** A figure against the period before. Two that read the same have not changed. */
+export function Change({
+  now,
+  before,
+  show,
+  better,
+}: ChangeProps): ReactElement {
+  const { t } = useTranslation();
+  if (now === null || before === null || show(now) === show(before))
+    return (
+      <Text variant="caption">
+        {t('analytics.change.before', {
+          value: before === null ? '–' : show(before),
+        })}
+      </Text>
+    );
+
+  const way = now > before ? 'up' : 'down';
+  const tint = way === better ? tints.done : tints.trouble;
+  const color = better ? tint.ink : colors.quiet;
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name={`arrow-${way}-bold`} size={17} color={color} />
+      <Text variant="caption" bold color={color}>
+        {t(`analytics.change.${way}`, { value: show(before) })}
+      </Text>
+    </Row>
+  );
+}

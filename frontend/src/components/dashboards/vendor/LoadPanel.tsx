@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Meter } from '@/components/charts/Meter';
+import { ValueRow } from '@/components/charts/ValueRow';
+import { FODDER_ICONS } from '@/components/ui/FodderTag';
+import { Icon } from '@/components/ui/Icon';
+import { Divider, Stack } from '@/components/ui/Layout';
+import { Tag } from '@/components/ui/Tag';
+import { useFigureWords } from '@/hooks/useFigureWords';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenRows } from '@/hooks/useSelection';
+import { useToday } from '@/hooks/useToday';
+import { fodderTints, tints } from '@/styles/theme';
+import type { Schema } from '@/types/api';
+import { Panel } from '../parts/Panel';
+
+interface DayLoadProps {
+  load: Schema<'DayFodderLoadDto'>;
+  capacityKg: number | undefined;
+}
+
+function DayLoad({ load, capacityKg }: DayLoadProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useFigureWords();
+  const openRows = useOpenRows();
+  const drill = { from: load.day, to: load.day, figure: 'load' } as const;
+  return (
+    <Stack style={{ gap: 0 }}>
+      <ValueRow
+        strong
+        name={format.nearDay(load.day, useToday())}
+        value={words.amounts(load)}
+        onPress={() => openRows(drill)}
+      >
+        <Meter
+          parts={load.fodder.map(({ kg }) => kg)}
+          palette={load.fodder.map(
+            ({ category = 'dry' }) => fodderTints[category].solid,
+          )}
+          max={Math.max(load.kg, capacityKg ?? 0)}
+          height={18}
+        />
+      </ValueRow>
+      {capacityKg !== undefined && load.kg > 0 && (
+        <Tag
+          icon={load.kg > capacityKg ? 'alert-outline' : 'check'}
+          tint={load.kg > capacityKg ? tints.waiting : tints.done}
+          label={t('analytics.vendor.trips', {
+            count: Math.ceil(load.kg / capacityKg),
+          })}
+        />
+      )}
+      {load.fodder.map(({ category = 'dry', ...fodder }) => (
+        <ValueRow
+          key={fodder.id}
+          leading={
+            <Icon
+              name={FODDER_ICONS[category]}
+              color={fodderTints[category].solid}
+            />
+          }
+          name={format.name(fodder)}
+          value={words.amounts(fodder)}
+          onPress={() => openRows({ ...drill, fodderTypeId: fodder.id })}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+export function LoadPanel({
+  vendor: { todayLoad, tomorrowLoad, vehicle },
+}: {
+  vendor: Schema<'VendorDashboardDto'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const words = useFigureWords();
+  return (
+    <Panel
+      title={t('analytics.vendor.load')}
+      subtitle={
+        vehicle
+          ? t('analytics.vendor.capacity', {
+              vehicle: vehicle.regNumber,
+              capacity: words.amount(vehicle.capacityKg, 'kg'),
+            })
+          : t('analytics.vendor.noVehicle')
+      }
+      explanation={t('analytics.explanation.capacity')}
+    >
+      <DayLoad load={todayLoad} capacityKg={vehicle?.capacityKg} />
+      <Divider />
+      <DayLoad load={tomorrowLoad} capacityKg={vehicle?.capacityKg} />
+    </Panel>
+  );
+}
