@@ -1,7 +1,6 @@
 // A period's figures are costly, so none of these polls.
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { Dimension } from '#rules/figures';
-import { LIMITS } from '#rules/limits';
 import type {
   BreakdownRow,
   FigureDelivery,
@@ -10,7 +9,7 @@ import type {
 } from '@/types/analytics';
 import type { Page } from '@/types/api';
 import { type ApiQuery, useApiQuery } from './useApiQuery';
-import { usePagedQuery } from './usePagedQuery';
+import { useWholeList } from './useWholeList';
 
 const ONCE = { poll: false };
 const BREAKDOWN = '/analytics/breakdown';
@@ -44,15 +43,11 @@ export function useAllRows(
   by: Dimension,
   order?: Order,
 ): ApiQuery<BreakdownRow[]> {
-  const { items, hasMore, loadMore, ...state } = usePagedQuery<BreakdownRow>(
+  return useWholeList(
     selection && BREAKDOWN,
-    { ...selection, by, order, limit: LIMITS.pageSize },
+    { ...selection, by, order },
     ONCE,
   );
-  // Once for each answer: a page that fails waits for the next refresh.
-  // eslint-disable-next-line react-hooks/exhaustive-deps
-  useEffect(loadMore, [state.loadedAt, hasMore]);
-  return { ...state, data: state.isLoading || state.error ? undefined : items };
 }
 
 export interface Ranking {

@@ -24,7 +24,7 @@ export function DashboardScreen({
       <QueryView query={query}>
         {(dashboard) => (
           <>
-            <AsOf instant={dashboard.asOf} />
+            <AsOf loadedAt={query.loadedAt} />
             {children(dashboard)}
           </>
         )}

@@ -9,8 +9,8 @@ import { Stack } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { useComingDeliveries } from '@/hooks/useComingDeliveries';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenDeliveries } from '@/hooks/useOwnShed';
 import { useToday } from '@/hooks/useToday';
 import { fodderTints } from '@/styles/theme';
 import type { Delivery } from '@/types/api';
@@ -27,7 +27,9 @@ export function NextDelivery({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const coming = useComingDeliveries();
+  const coming = (useOpenDeliveries().data ?? []).filter(
+    ({ scheduledDate }) => scheduledDate >= today,
+  );
   // After days without signal, the cached dashboard's next delivery has passed.
   const hasPassed =
     delivery?.status === 'scheduled' && delivery.scheduledDate < today;

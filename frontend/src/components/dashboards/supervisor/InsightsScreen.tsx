@@ -40,7 +40,7 @@ export function InsightsScreen(): ReactElement {
       <QueryView query={query}>
         {(summary) => (
           <>
-            <AsOf instant={summary.asOf} />
+            <AsOf loadedAt={query.loadedAt} />
             <ReceivedPanel selection={selection} summary={summary} />
             <RatesPanel selection={selection} summary={summary} />
             {summary.counts.total > 0 && (

@@ -95,7 +95,7 @@ export function ProgrammePage(): ReactElement {
         </View>
         <FilterBar selection={selection} onChange={change} />
         <Row style={styles.end}>
-          {query.data && <AsOf instant={query.data.asOf} />}
+          {query.data && <AsOf loadedAt={query.loadedAt} />}
           <IconButton
             icon="refresh"
             label={t('programme.refresh')}
