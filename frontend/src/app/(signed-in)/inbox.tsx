@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayOf } from '#rules/days';
 import { NotificationCard } from '@/components/notifications/NotificationCard';
+import { unreadFigure } from '@/components/notifications/UnreadMark';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { PagedList } from '@/components/ui/PagedList';
@@ -24,7 +25,9 @@ export default function Inbox(): ReactElement {
       scroll={false}
       title={t('common.menu.inbox')}
       subtitle={
-        unread > 0 ? t('notifications.unread', { count: unread }) : undefined
+        unread > 0
+          ? t('notifications.unread', { figure: unreadFigure(unread) })
+          : undefined
       }
       footer={
         hasUnread && (

@@ -7,14 +7,18 @@ import { Text } from '../ui/Text';
 /** The server stops counting just above this. */
 const MOST_SHOWN = 99;
 
+export const unreadFigure = (count: number): string =>
+  count > MOST_SHOWN ? `${MOST_SHOWN}+` : String(count);
+
 export function UnreadMark({ count }: { count: number }): ReactElement | null {
   const { t } = useTranslation();
   if (count === 0) return null;
+  const figure = unreadFigure(count);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('notifications.unread', { count })}
+      aria-label={t('notifications.unread', { figure })}
       style={styles.mark}
     >
       <Text
@@ -24,7 +28,7 @@ export function UnreadMark({ count }: { count: number }): ReactElement | null {
         maxFontSizeMultiplier={1.2}
         color={colors.body}
       >
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {figure}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OPEN_STATUSES } from '#rules/transitions';
 import { type OpenedDelivery, useDelivery } from '@/hooks/useDeliveries';
 import { useSession } from '@/hooks/useSession';
 import { DeliverySummary } from '../deliveries/DeliverySummary';
@@ -44,7 +45,7 @@ export function DeliveryBody({
       ) : null}
       <DeliverySummary delivery={delivery}>
         <ProofWarnings delivery={delivery} />
-        <ShedCode code={delivery.code} />
+        {OPEN_STATUSES.includes(status) && <ShedCode code={delivery.code} />}
       </DeliverySummary>
       {(delivery.fodderPhotoId ?? delivery.billPhotoId) && (
         <Card title={t('review.proof')}>

@@ -13,9 +13,9 @@ import type { Delivery } from '@/types/api';
 import { CancelDialog } from '../deliveries/CancelDialog';
 import { DeliveryCard } from '../deliveries/DeliveryCard';
 import { Button } from '../ui/Button';
-import { ChipGroup } from '../ui/ChipGroup';
 import { PagedList } from '../ui/PagedList';
 import { Screen } from '../ui/Screen';
+import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 import { CancelChoice } from './CancelChoice';
 
@@ -85,8 +85,7 @@ export function FollowList({
         query={{ ...query, items }}
         header={
           <>
-            <ChipGroup
-              hideLabel
+            <Segmented
               label={t('review.show')}
               options={FOLLOW_VIEWS.map((value) => ({
                 value,

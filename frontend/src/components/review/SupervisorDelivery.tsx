@@ -5,6 +5,7 @@ import { OPEN_STATUSES } from '#rules/transitions';
 import { useConnection } from '@/hooks/useConnection';
 import { useDelivery, useNextToVerify } from '@/hooks/useDeliveries';
 import type { Verdict } from '@/hooks/useDeliveryDecisions';
+import { useFormat } from '@/hooks/useFormat';
 import type { Delivery } from '@/types/api';
 import { CancelDialog } from '../deliveries/CancelDialog';
 import { NeedsConnection } from '../deliveries/NeedsConnection';
@@ -45,6 +46,7 @@ export function SupervisorDelivery({
   after,
 }: SupervisorDeliveryProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { isOnline } = useConnection();
   const query = useDelivery(id);
   const next = useNextToVerify(query.data);
@@ -100,6 +102,7 @@ export function SupervisorDelivery({
   return (
     <Screen
       title={t('review.delivery')}
+      subtitle={query.data && format.name(query.data.shed)}
       onRefresh={query.refresh}
       footer={footer}
     >

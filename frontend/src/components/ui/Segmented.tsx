@@ -47,6 +47,7 @@ export function Segmented<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xs,
     borderWidth: 1,
     borderColor: colors.border,
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.control,
   },
   chosen: { backgroundColor: colors.action },

@@ -1,8 +1,7 @@
 export const notifications = {
   channel: 'Requests and deliveries',
   new: 'New',
-  unread_one: '{{count}} unread',
-  unread_other: '{{count}} unread',
+  unread: '{{figure}} unread',
   markAll: 'Mark all as read',
   empty: {
     title: 'No notifications yet',

@@ -3,8 +3,7 @@ import type { notifications as en } from '../en/notifications';
 export const notifications: typeof en = {
   channel: 'વિનંતી અને ડિલિવરી',
   new: 'નવી',
-  unread_one: '{{count}} વાંચવાની બાકી',
-  unread_other: '{{count}} વાંચવાની બાકી',
+  unread: '{{figure}} વાંચવાની બાકી',
   markAll: 'બધી વાંચી લીધી',
   empty: {
     title: 'હજી કોઈ સૂચના નથી',
