@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#rules/phones';
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { EnquiriesWaiting } from '@/components/feedback/EnquiriesWaiting';
-import { HELP_LINKS } from '@/components/shell/links';
+import { HELP_LINKS, openLink } from '@/components/shell/links';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -30,12 +29,12 @@ export default function Settings(): ReactElement | null {
         <LanguageChips />
       </Card>
       <Card title={t('account.help')}>
-        {HELP_LINKS.map(({ href, icon, label }) => (
+        {HELP_LINKS.map((link) => (
           <ListRow
-            key={href}
-            icon={icon}
-            title={t(label)}
-            onPress={() => router.navigate(href)}
+            key={link.href}
+            icon={link.icon}
+            title={t(link.label)}
+            onPress={() => openLink(link)}
           />
         ))}
         {user.role === 'supervisor' && <EnquiriesWaiting />}

@@ -49,13 +49,12 @@ export function ReportForm({
   const wordsTop = useRef(0);
   const header = { title: t(`common.menu.${kind}`), onBack: onClose };
 
+  // Done is not in the footer, where a second tap on Send would land on it.
   if (form.isHandedOver)
     return (
-      <Screen
-        {...header}
-        footer={<Button label={t('feedback.sent.done')} onPress={onClose} />}
-      >
+      <Screen key="receipt" {...header}>
         <SendProgress entry={form.entry} />
+        <Button label={t('feedback.sent.done')} onPress={onClose} />
       </Screen>
     );
   if (!isLoaded || !user)
