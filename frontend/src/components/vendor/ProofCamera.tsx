@@ -7,6 +7,7 @@ import type { ProofKind } from '#rules/enums';
 import { useApiAction } from '@/hooks/useApiAction';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useStore } from '@/hooks/useStore';
+import { capture } from '@/services/camera/capture';
 import { queueProofPhoto } from '@/services/camera/proof';
 import { buzz } from '@/services/haptics';
 import { canLocate, locationAccessStore } from '@/services/location/access';
@@ -47,12 +48,7 @@ export function ProofCamera({
   const title = t(`outbox.item.${kind}`);
 
   const shoot = useApiAction(async (place: Fix) => {
-    const picture = await camera.current?.takePictureAsync({
-      imageType: 'jpg',
-      quality: 0.9,
-    });
-    if (!picture) throw new Error('The camera gave no picture');
-    await queueProofPhoto(delivery, kind, picture.uri, place);
+    await queueProofPhoto(delivery, kind, await capture(camera), place);
     buzz('Success');
     onClose();
   });
