@@ -80,8 +80,10 @@ test('check 9: the code, quantity and both photos put the delivery in the verifi
   const desk = await openApp(team.supervisor, '/supervisor/verify');
   await shedCard(desk).click();
   await expect(desk.getByRole('img', { name: 'Map' })).toBeVisible();
-  await expect(shown(desk, '22.75030, 72.68000')).toHaveCount(2);
-  await expect(shown(desk, '33 m from the shed').first()).toBeVisible();
+  for (const photo of ['Fodder photo', 'Bill photo'])
+    await expect(desk.getByRole('main')).toContainText(
+      `${photo}33 m from the shed22.75030, 72.68000`,
+    );
   await expect
     .poll(() =>
       desk

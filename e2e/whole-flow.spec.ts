@@ -1,4 +1,11 @@
-import { button, enterCode, shedCard, shown, startWithVehicle, takePhotos } from './support/driver';
+import {
+  button,
+  enterCode,
+  shedCard,
+  shown,
+  startWithVehicle,
+  takePhotos,
+} from './support/driver';
 import { expect, START, test } from './support/fixtures';
 import { chooseDay, dialog, fillFodder, tab } from './support/requests';
 
@@ -6,9 +13,18 @@ import { chooseDay, dialog, fillFodder, tab } from './support/requests';
 // India, it is still 1 March in both.
 for (const [when, instant, today, day] of [
   ['by day', START, 'Mon, 1 Mar 2027', '2027-03-01'],
-  ['just after midnight in India', '2027-03-01T18:31:00Z', 'Tue, 2 Mar 2027', '2027-03-02'],
+  [
+    'just after midnight in India',
+    '2027-03-01T18:31:00Z',
+    'Tue, 2 Mar 2027',
+    '2027-03-02',
+  ],
 ])
-  test(`a request goes through all three roles' screens to completed, ${when}`, async ({ server, team, openApp }) => {
+  test(`a request goes through all three roles' screens to completed, ${when}`, async ({
+    server,
+    team,
+    openApp,
+  }) => {
     await server.setTime(instant);
 
     const keeper = await openApp(team.keeper, '/shed/new');
@@ -21,7 +37,9 @@ for (const [when, instant, today, day] of [
     const supervisor = await openApp(team.supervisor, '/supervisor/approvals');
     await button(supervisor, /Bajra/).click();
     await button(supervisor, 'Approve').click();
-    await dialog(supervisor).getByLabel('Vendor', { exact: true }).selectOption(team.vendor.id);
+    await dialog(supervisor)
+      .getByLabel('Vendor', { exact: true })
+      .selectOption(team.vendor.id);
     await button(dialog(supervisor), 'Approve').click();
     await expect(shown(supervisor, 'Approved')).toBeVisible();
 
@@ -49,6 +67,11 @@ for (const [when, instant, today, day] of [
     await keeper.clock.fastForward(15_000);
     await expect(shown(keeper, 'Completed')).toBeVisible();
     expect(await team.supervisor.all('/deliveries')).toMatchObject([
-      { scheduledDate: day, status: 'verified', receivedQuantity: 50, warnings: [] },
+      {
+        scheduledDate: day,
+        status: 'verified',
+        receivedQuantity: 50,
+        warnings: [],
+      },
     ]);
   });

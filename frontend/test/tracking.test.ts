@@ -57,7 +57,10 @@ test("the app's entry defines both background tasks before any screen", () => {
   jest.resetModules();
   sensors.definedTasks.clear();
   let definedFirst;
-  jest.doMock('expo-router/entry', () => void (definedFirst = [...sensors.definedTasks.keys()]));
+  jest.doMock(
+    'expo-router/entry',
+    () => void (definedFirst = [...sensors.definedTasks.keys()]),
+  );
   require(`../${require('../package.json').main}`);
   expect(definedFirst).toEqual(['trip-location', expect.any(String)]);
 });
@@ -66,7 +69,10 @@ test('with the app closed and the phone locked, a point goes every 60 s or 100 m
   expect(isGpsOn()).toBe(false);
   await setOut('a');
   expect([...sensors.runningTasks.values()]).toMatchObject([
-    { pausesUpdatesAutomatically: false, foregroundService: { notificationTitle: 'Delivery on the way' } },
+    {
+      pausesUpdatesAutomatically: false,
+      foregroundService: { notificationTitle: 'Delivery on the way' },
+    },
   ]);
   await kill();
   phone.isLocked = true;
@@ -96,7 +102,13 @@ test('a mocked position is passed on as one', async () => {
   await setOut('a');
   await locate(0, { mocked: true });
   expect(server.landed[0].body.points).toEqual([
-    { lat: 22.75, lng: 72.68, accuracy: 12, recordedAt: '2027-03-01T06:00:00.000Z', mocked: true },
+    {
+      lat: 22.75,
+      lng: 72.68,
+      accuracy: 12,
+      recordedAt: '2027-03-01T06:00:00.000Z',
+      mocked: true,
+    },
   ]);
 });
 
@@ -153,7 +165,10 @@ test('tracking resumes on reopening after the system ended it, with no signal', 
 });
 
 test.each([
-  ['background permission is denied', () => (sensors.answers.background = 'denied')],
+  [
+    'background permission is denied',
+    () => (sensors.answers.background = 'denied'),
+  ],
   ['the service cannot start', () => (sensors.canStartService = false)],
 ])('when %s, only the open app tracks', async (_, arrange) => {
   arrange();
@@ -169,17 +184,20 @@ test.each([
 test.each([
   ['denied', () => (sensors.answers.foreground = 'denied')],
   ['off', () => (sensors.isLocationOn = false)],
-])('with location %s nothing runs, until Settings puts that right', async (access, arrange) => {
-  arrange();
-  await setOut('a');
-  expect(app.locationAccessStore.get()).toBe(access);
-  expect(isGpsOn()).toBe(false);
+])(
+  'with location %s nothing runs, until Settings puts that right',
+  async (access, arrange) => {
+    arrange();
+    await setOut('a');
+    expect(app.locationAccessStore.get()).toBe(access);
+    expect(isGpsOn()).toBe(false);
 
-  sensors.isLocationOn = true;
-  sensors.permissions = { foreground: 'granted', background: 'granted' };
-  await drive(20, 0);
-  expect(server.pointsOf('a')).toHaveLength(1);
-});
+    sensors.isLocationOn = true;
+    sensors.permissions = { foreground: 'granted', background: 'granted' };
+    await drive(20, 0);
+    expect(server.pointsOf('a')).toHaveLength(1);
+  },
+);
 
 test('the task and the open app use the outbox at once, on lost replies, and lose and repeat nothing', async () => {
   let count = 0;
@@ -202,11 +220,20 @@ test('the task and the open app use the outbox at once, on lost replies, and los
       }),
     ]);
   }
-  for (let round = 0; round < 6; round++) await Promise.all([screen.sendNow(), task.sendNow()]);
+  for (let round = 0; round < 6; round++)
+    await Promise.all([screen.sendNow(), task.sendNow()]);
 
   expect(server.pointsOf('a')).toHaveLength(12);
-  const photos = server.landed.filter(({ path }) => path === '/photos').map(({ body }) => body.file);
-  expect(photos.sort()).toEqual(Array.from({ length: 12 }, (_, index) => `photo ${index + 1}`).sort());
-  expect((await screen.readEntries('vendor')).filter(({ state }) => state !== 'sent')).toEqual([]);
+  const photos = server.landed
+    .filter(({ path }) => path === '/photos')
+    .map(({ body }) => body.file);
+  expect(photos.sort()).toEqual(
+    Array.from({ length: 12 }, (_, index) => `photo ${index + 1}`).sort(),
+  );
+  expect(
+    (await screen.readEntries('vendor')).filter(
+      ({ state }) => state !== 'sent',
+    ),
+  ).toEqual([]);
   expect(phone.files.size).toBe(0);
 });

@@ -1,4 +1,10 @@
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+  waitFor,
+} from 'expo-router/testing-library';
 import { AppState, Linking } from 'react-native';
 import { dayOf } from '#rules/days';
 import { queryClient } from '@/services/cache/queries';
@@ -61,29 +67,43 @@ async function open(status: string, route: string) {
     if (method === 'POST') posts.push(call);
     if (path === '/me') return { body: session.user };
     if (path === '/deliveries')
-      return { body: { items: query.view === 'today' ? [delivery] : [], nextCursor: null } };
+      return {
+        body: {
+          items: query.view === 'today' ? [delivery] : [],
+          nextCursor: null,
+        },
+      };
     if (path === '/photos') {
       delivery[`${body.kind}PhotoId`] = body.kind;
       return { body: { id: body.kind } };
     }
     if (path.endsWith('/status')) delivery.status = body.status;
     if (path.endsWith('/verify-code')) {
-      if (body.code !== '123456') return refusal('wrong_code', { attemptsLeft: 4 });
+      if (body.code !== '123456')
+        return refusal('wrong_code', { attemptsLeft: 4 });
       delivery.status = 'delivered';
     }
-    return path.startsWith('/deliveries/') ? { body: delivery } : refusal('unavailable');
+    return path.startsWith('/deliveries/')
+      ? { body: delivery }
+      : refusal('unavailable');
   });
   await saveSession(session);
-  renderRouter('./frontend/src/app', { initialUrl: `/${route}/${delivery.id}` });
+  renderRouter('./frontend/src/app', {
+    initialUrl: `/${route}/${delivery.id}`,
+  });
   await screen.findAllByText('Gopal shed');
 }
 
 async function press(name: string) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled(), { timeout: 5000 });
+  await waitFor(
+    () => expect(screen.getByRole('button', { name })).toBeEnabled(),
+    { timeout: 5000 },
+  );
   await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
-const comeBackFromSettings = () => act(async () => appListeners.forEach((listener) => listener('active')));
+const comeBackFromSettings = () =>
+  act(async () => appListeners.forEach((listener) => listener('active')));
 const shutter = () => screen.getByRole('button', { name: 'Take photo' });
 
 beforeEach(() => {
@@ -104,7 +124,9 @@ afterEach(() => queryClient.clear());
 test('a driver sets out, takes both photos and closes the delivery, which stops the GPS', async () => {
   await open('in_progress', 'deliveries');
   await press('Out for Delivery');
-  await screen.findByText('Your location is shared until the delivery is done.');
+  await screen.findByText(
+    'Your location is shared until the delivery is done.',
+  );
   expect(sensors.buzzes).toEqual(['success']);
 
   await press('Mark Delivered');
@@ -129,14 +151,20 @@ test('a driver sets out, takes both photos and closes the delivery, which stops 
   await press('Finish delivery');
   await screen.findByText('Delivery complete');
 
-  expect(posts.filter(({ path }) => !path.endsWith('/locations')).map(({ body }) => body)).toMatchObject([
+  expect(
+    posts
+      .filter(({ path }) => !path.endsWith('/locations'))
+      .map(({ body }) => body),
+  ).toMatchObject([
     { status: 'out_for_delivery' },
     { kind: 'fodder', lat: '22.75018', file: 'picture' },
     { kind: 'bill', lat: '22.75027', mocked: 'true' },
     { code: '654321' },
     { code: '123456', receivedQuantity: 50 },
   ]);
-  await waitFor(() => expect(sensors.runningTasks.size + sensors.watchers.size).toBe(0));
+  await waitFor(() =>
+    expect(sensors.runningTasks.size + sensors.watchers.size).toBe(0),
+  );
 });
 
 test('with background location denied, a banner explains and links to Settings', async () => {
@@ -149,29 +177,34 @@ test('with background location denied, a banner explains and links to Settings',
 
   sensors.permissions.background = 'granted';
   await comeBackFromSettings();
-  await waitFor(() => expect(screen.queryByText('Keep the app open')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Keep the app open')).toBeNull(),
+  );
   expect(sensors.runningTasks.size).toBe(1);
 });
 
 test.each([
   ['camera', 'The camera is not allowed'],
   ['foreground', 'Location is not allowed'],
-] as const)('a denied %s permission blocks the photo and links to Settings', async (name, words) => {
-  sensors.answers[name] = 'denied';
-  await open('out_for_delivery', 'delivered');
-  await press('Take the fodder photo');
-  await screen.findByText(words);
-  await act(() => locate(0));
-  expect(shutter()).toBeDisabled();
-  await press('Open Settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
+] as const)(
+  'a denied %s permission blocks the photo and links to Settings',
+  async (name, words) => {
+    sensors.answers[name] = 'denied';
+    await open('out_for_delivery', 'delivered');
+    await press('Take the fodder photo');
+    await screen.findByText(words);
+    await act(() => locate(0));
+    expect(shutter()).toBeDisabled();
+    await press('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
 
-  sensors.permissions[name] = 'granted';
-  await comeBackFromSettings();
-  await act(() => locate(0));
-  await press('Take photo');
-  await screen.findByText('Take the bill photo');
-});
+    sensors.permissions[name] = 'granted';
+    await comeBackFromSettings();
+    await act(() => locate(0));
+    await press('Take photo');
+    await screen.findByText('Take the bill photo');
+  },
+);
 
 describe('the map', () => {
   const google = () => screen.queryByTestId('google map');
@@ -187,12 +220,15 @@ describe('the map', () => {
     expect([google(), drawing()]).toEqual([null, expect.anything()]);
   });
 
-  test.each([true, false])("with a key, is Google's only if it loads in time: %s", async (loads) => {
-    mockExtra.hasMapsKey = true;
-    await open('in_progress', 'deliveries');
-    expect(google()).toHaveProp('provider', 'google');
-    if (loads) act(() => google()!.props.onMapLoaded());
-    await act(() => jest.advanceTimersByTimeAsync(10_000));
-    expect([google() !== null, drawing() !== null]).toEqual([loads, !loads]);
-  });
+  test.each([true, false])(
+    "with a key, is Google's only if it loads in time: %s",
+    async (loads) => {
+      mockExtra.hasMapsKey = true;
+      await open('in_progress', 'deliveries');
+      expect(google()).toHaveProp('provider', 'google');
+      if (loads) act(() => google()!.props.onMapLoaded());
+      await act(() => jest.advanceTimersByTimeAsync(10_000));
+      expect([google() !== null, drawing() !== null]).toEqual([loads, !loads]);
+    },
+  );
 });

@@ -2,7 +2,9 @@
 import { phone } from './phone';
 
 // Outside jest's module system, which resolves packages as a phone would.
-const sharp = process.getBuiltinModule('node:module').createRequire(__filename)('sharp');
+const sharp = process.getBuiltinModule('node:module').createRequire(__filename)(
+  'sharp',
+);
 
 /** The phone's files hold text, so each stands for a JPEG of the same length. */
 const jpegs: Map<string, Buffer> = ((globalThis as any).jpegs ??= new Map());
@@ -27,14 +29,20 @@ export const ImageManipulator = {
       resize: (to: object) => ((size = to), context),
       release() {},
       async renderAsync() {
-        const { data, info } = await sharp(source).resize(size).raw().toBuffer({ resolveWithObject: true });
+        const { data, info } = await sharp(source)
+          .resize(size)
+          .raw()
+          .toBuffer({ resolveWithObject: true });
         return {
           width: info.width,
           height: info.height,
           release() {},
           async saveAsync({ compress }) {
             const jpeg = await sharp(data, { raw: info })
-              .jpeg({ quality: Math.round(compress * 100), optimiseCoding: false })
+              .jpeg({
+                quality: Math.round(compress * 100),
+                optimiseCoding: false,
+              })
               .toBuffer();
             return { uri: store(jpeg), base64: jpeg.toString('base64') };
           },
@@ -48,12 +56,23 @@ export const ImageManipulator = {
 const [WIDTH, HEIGHT] = [3000, 4000];
 
 const grain = (width: number, height: number, sigma: number) =>
-  sharp({ create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma } } });
+  sharp({
+    create: {
+      width,
+      height,
+      channels: 3,
+      noise: { type: 'gaussian', mean: 128, sigma },
+    },
+  });
 
 /** Fine detail everywhere, as in a heap of straw: the hardest thing to compress. */
 export async function photographFodder() {
-  const straw = await grain(WIDTH / 4, HEIGHT / 4, 60).png().toBuffer();
-  return store(await sharp(straw).resize(WIDTH, HEIGHT).jpeg({ quality: 90 }).toBuffer());
+  const straw = await grain(WIDTH / 4, HEIGHT / 4, 60)
+    .png()
+    .toBuffer();
+  return store(
+    await sharp(straw).resize(WIDTH, HEIGHT).jpeg({ quality: 90 }).toBuffer(),
+  );
 }
 
 /** 7-point print on an A5 bill that fills a 12-megapixel frame, with a cheap sensor's grain. */
@@ -67,7 +86,13 @@ export async function photographBill() {
   const noise = await grain(WIDTH, HEIGHT, 20).raw().toBuffer();
   return store(
     await sharp(Buffer.from(paper))
-      .composite([{ input: noise, raw: { width: WIDTH, height: HEIGHT, channels: 3 }, blend: 'overlay' }])
+      .composite([
+        {
+          input: noise,
+          raw: { width: WIDTH, height: HEIGHT, channels: 3 },
+          blend: 'overlay',
+        },
+      ])
       .jpeg({ quality: 90 })
       .toBuffer(),
   );
@@ -77,10 +102,15 @@ export async function photographBill() {
 export async function likeness(original: Buffer, shrunk: Buffer) {
   const { width, height } = await sharp(shrunk).metadata();
   const [one, other] = await Promise.all(
-    [original, shrunk].map((jpeg) => sharp(jpeg).resize(width, height).greyscale().raw().toBuffer()),
+    [original, shrunk].map((jpeg) =>
+      sharp(jpeg).resize(width, height).greyscale().raw().toBuffer(),
+    ),
   );
   const mean = one.reduce((sum, value) => sum + value, 0) / one.length;
   const spread = one.reduce((sum, value) => sum + (value - mean) ** 2, 0);
-  const error = one.reduce((sum, value, index) => sum + (value - other[index]) ** 2, 0);
+  const error = one.reduce(
+    (sum, value, index) => sum + (value - other[index]) ** 2,
+    0,
+  );
   return { width, height, likeness: 1 - error / spread };
 }

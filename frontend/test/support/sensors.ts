@@ -5,7 +5,11 @@ type Permission = 'foreground' | 'background' | 'camera';
 const blank = () => ({
   permissions: {} as Partial<Record<Permission, Answer>>,
   /** What the user will say when the system asks. */
-  answers: { foreground: 'granted', background: 'granted', camera: 'granted' } as Record<Permission, Answer>,
+  answers: {
+    foreground: 'granted',
+    background: 'granted',
+    camera: 'granted',
+  } as Record<Permission, Answer>,
   isLocationOn: true,
   canStartService: true,
   watchers: new Set<(location: object) => void>(),
@@ -15,7 +19,9 @@ const blank = () => ({
   buzzes: [] as string[],
 });
 
-export const sensors: ReturnType<typeof blank> = ((globalThis as any).sensors ??= blank());
+export const sensors: ReturnType<typeof blank> = ((
+  globalThis as any
+).sensors ??= blank());
 
 /** Keeps the tasks, which the app defines as it loads. */
 export function resetSensors() {
@@ -24,7 +30,11 @@ export function resetSensors() {
 
 export async function permissionOf(name: Permission) {
   const status = sensors.permissions[name] ?? 'undetermined';
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  return {
+    status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied',
+  };
 }
 
 export function askFor(name: Permission) {
@@ -35,11 +45,18 @@ export function askFor(name: Permission) {
 /** Reports a position so far north of the shed to whatever is listening. */
 export async function locate(metresNorth: number, more = {}) {
   const location = {
-    coords: { latitude: 22.75 + metresNorth / 111_195, longitude: 72.68, accuracy: 12.345678 },
+    coords: {
+      latitude: 22.75 + metresNorth / 111_195,
+      longitude: 72.68,
+      accuracy: 12.345678,
+    },
     timestamp: Date.now(),
     ...more,
   };
   sensors.watchers.forEach((watcher) => watcher(location));
   for (const name of [...sensors.runningTasks.keys()])
-    await sensors.definedTasks.get(name)!({ data: { locations: [location] }, error: null });
+    await sensors.definedTasks.get(name)!({
+      data: { locations: [location] },
+      error: null,
+    });
 }

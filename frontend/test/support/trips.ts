@@ -20,18 +20,25 @@ export function launchVendor() {
 }
 
 /** Serves deliveries that are out, and keeps every call. `intercept` may throw, to lose a reply. */
-export function serveTrips(ids: string[], intercept = (_call: Call): unknown => _call) {
+export function serveTrips(
+  ids: string[],
+  intercept = (_call: Call): unknown => _call,
+) {
   const server = standInServer();
   const calls: Call[] = [];
   ids.forEach((id) => server.statuses.set(id, 'out_for_delivery'));
   serve(async (call) => {
     calls.push(call);
     const id = call.path.split('/')[2];
-    if (call.method === 'GET') return { body: { id, status: server.statuses.get(id) } };
+    if (call.path === '/notifications')
+      return { body: { items: [], unread: 0 } };
+    if (call.method === 'GET')
+      return { body: { id, status: server.statuses.get(id) } };
     const answer = server.handle(call);
     await intercept(call);
     return answer;
   });
-  const pointsOf = (id: string) => [...server.points.keys()].filter((key) => key.startsWith(`${id} `));
+  const pointsOf = (id: string) =>
+    [...server.points.keys()].filter((key) => key.startsWith(`${id} `));
   return { ...server, calls, pointsOf };
 }

@@ -4,6 +4,7 @@ import { ApiError } from '../api/errors';
 import { deleteFile, keepFile } from '../files/fileStore';
 import type { Fix } from '../location/fix';
 import { enqueue } from '../outbox/outbox';
+import { discardPicture } from './discard';
 import { shrinkPhoto } from './shrink';
 
 /** Shrinks the camera's picture, moves it out of the cache and queues it. */
@@ -16,6 +17,7 @@ export async function queueProofPhoto(
   const takenAt = new Date().toISOString();
   const file = await shrinkPhoto(uri, kind)
     .then(keepFile)
+    .finally(() => discardPicture(uri))
     .catch((error: unknown) => {
       throw new ApiError({ code: 'storage', status: 0 }, error);
     });

@@ -1,10 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ProofKind } from '#rules/enums';
+import { discardPicture } from './discard';
 
 /** The bill gets the larger share of a trip's data, because it has to be read. */
 const BUDGETS: Record<ProofKind, { bytes: number; longSide: number }> = {
   bill: { bytes: 250_000, longSide: 1600 },
-  fodder: { bytes: 150_000, longSide: 1280 },
+  fodder: { bytes: 130_000, longSide: 1280 },
 };
 
 /** Quality goes before size does: small print survives that better. */
@@ -42,6 +43,7 @@ export async function shrinkPhoto(
             base64: true,
           });
           if ((saved.base64?.length ?? 0) * 0.75 <= bytes) return saved.uri;
+          discardPicture(saved.uri);
         }
       } finally {
         image.release();

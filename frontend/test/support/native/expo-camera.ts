@@ -8,7 +8,9 @@ export const Camera = {
 };
 
 export function CameraView({ ref, onCameraReady }) {
-  useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: takePicture() }) }));
+  useImperativeHandle(ref, () => ({
+    takePictureAsync: async () => ({ uri: takePicture() }),
+  }));
   useEffect(() => onCameraReady(), [onCameraReady]);
   return null;
 }

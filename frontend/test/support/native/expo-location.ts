@@ -14,10 +14,14 @@ export async function enableNetworkProviderAsync() {
 }
 
 function requirePermission() {
-  if (sensors.permissions.foreground !== 'granted') throw new Error('Not authorized to use location services');
+  if (sensors.permissions.foreground !== 'granted')
+    throw new Error('Not authorized to use location services');
 }
 
-export async function watchPositionAsync(_options: object, watcher: (location: object) => void) {
+export async function watchPositionAsync(
+  _options: object,
+  watcher: (location: object) => void,
+) {
   requirePermission();
   sensors.watchers.add(watcher);
   return { remove: () => sensors.watchers.delete(watcher) };
@@ -25,7 +29,8 @@ export async function watchPositionAsync(_options: object, watcher: (location: o
 
 export async function startLocationUpdatesAsync(name: string, options: object) {
   requirePermission();
-  if (!sensors.canStartService) throw new Error('Foreground service cannot be started in the background');
+  if (!sensors.canStartService)
+    throw new Error('Foreground service cannot be started in the background');
   sensors.runningTasks.set(name, options);
 }
 

@@ -1,0 +1,3 @@
+export function discardPicture(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
