@@ -265,7 +265,7 @@ describe('a change to a shed or village', () => {
     );
     await ok(change('villages', team.village, { name: 'Ramgadh' }));
     const villagesOf = async ({ id }) =>
-      (await ok(admin.get(`/deliveries/${id}`))).village;
+      (await ok(admin.get(`/deliveries/${id}`))).villages;
     expect(await villagesOf(done)).toEqual({
       name: 'Ramgadh',
       nameGu: 'રામપુર',

@@ -139,7 +139,7 @@ test('a column left out, or an empty cell, leaves the field alone', async () => 
       send(
         'villages',
         'name,nameGu,district,active',
-        ' KOT ,,patan,',
+        ' KOT. ,,patan,',
         'Der,ડેર,Patan,',
         'Sami,,Patan,no',
       ),

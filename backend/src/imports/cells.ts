@@ -17,9 +17,11 @@ export function tidy(cell: Cell): string {
     .trim();
 }
 
-/** Equal for names that differ only in case, spacing or the script of their digits. */
+/** Equal for names that differ only in case, spacing, a closing full stop or the script of their digits. */
 export function nameKey(name: Cell): string {
-  return toAsciiDigits(tidy(name)).toLowerCase();
+  return toAsciiDigits(tidy(name).normalize('NFKC'))
+    .toLowerCase()
+    .replace(/[.,]$/, '');
 }
 
 /** As `nameKey`, without spaces and punctuation. */
@@ -33,7 +35,8 @@ export function text(cell: Cell): string {
   if (cell instanceof Date) throw new CellError('became_date');
   // ="007" and '007 are the ways to make a spreadsheet keep digits as text.
   const typed = tidy(cell).replace(/^="(.*)"$|^'(?=[\d+=@-])/, '$1');
-  if (FORMULA_ERROR.test(typed)) throw new CellError('invalid');
+  if (FORMULA_ERROR.test(typed) || /\p{Cc}/u.test(typed))
+    throw new CellError('invalid');
   if (/\?\?|\ufffd/.test(typed)) throw new CellError('lost_letters');
   return typed;
 }
@@ -64,7 +67,7 @@ function numberIn(typed: string): number {
 /** A count or a weight. A comma before three digits marks thousands, as in India. */
 export function amount(cell: Cell): number {
   if (typeof cell === 'number') return cell;
-  const typed = toAsciiDigits(text(cell)).replace(/(?<=\d) (?=\d{3}\b)/g, '');
+  const typed = code(cell).replace(/(?<=\d) (?=\d{3}\b)/g, '');
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(typed))
     throw new CellError('unclear_number');
   return numberIn(typed.replace(/^(\d+),(\d{1,2})$/, '$1.$2'));
