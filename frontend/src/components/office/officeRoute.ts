@@ -1,4 +1,4 @@
-import { type ComponentType, lazy } from 'react';
+import { type ComponentType, createElement, lazy } from 'react';
 import type * as routes from './routes';
 
 /**
@@ -7,5 +7,9 @@ import type * as routes from './routes';
  * the code out. On the web it is one file, which only admins download.
  */
 export function officeRoute(name: keyof typeof routes): ComponentType {
-  return lazy(async () => ({ default: (await import('./routes'))[name] }));
+  const Page = lazy(async () => ({
+    default: (await import('./routes'))[name],
+  }));
+  // The router makes each route lazy too, and React refuses one directly inside another.
+  return () => createElement(Page);
 }
