@@ -1,8 +1,3 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui/Screen';
+import { officeRoute } from '@/components/office/officeRoute';
 
-export default function OfficeHome(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('account.office.title')} leading="menu" />;
-}
+export default officeRoute('ProgrammePage');

@@ -8,6 +8,8 @@ import { ImportPage } from './directory/ImportPage';
 
 export { DeskPage } from './desk/DeskPage';
 export { OfficeShell } from './OfficeShell';
+export { ProgrammePage } from './programme/ProgrammePage';
+export { RowsPage } from './programme/RowsPage';
 
 function useKindParam(): DirectoryKind | undefined {
   return directoryKindOf(useLocalSearchParams<{ kind: string }>().kind);

@@ -1,0 +1,3 @@
+import { officeRoute } from '@/components/office/officeRoute';
+
+export default officeRoute('RowsPage');
