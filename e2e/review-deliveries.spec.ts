@@ -113,3 +113,20 @@ test("another supervisor's delivery is a refusal", async ({
   ).toBeVisible();
   await expect(button(page, 'Verify')).toHaveCount(0);
 });
+
+test('an admin reads the proof and its warnings, and can decide nothing', async ({
+  server,
+  team,
+  openApp,
+}) => {
+  const delivery = await team.delivery('delivered', { receivedQuantity: 60 });
+  const page = await openApp(
+    await server.admin(),
+    `/deliveries/${delivery.id}`,
+  );
+  await expect(
+    shown(page, '10 kg (20%) more than the 50 kg ordered'),
+  ).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Bill photo' })).toBeVisible();
+  await expect(button(page, 'Verify')).toHaveCount(0);
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPEN_STATUSES } from '#rules/transitions';
-import { type OpenedDelivery, useDelivery } from '@/hooks/useDeliveries';
+import type { OpenedDelivery } from '@/hooks/useDeliveries';
 import { useSession } from '@/hooks/useSession';
 import { DeliverySummary } from '../deliveries/DeliverySummary';
 import { EventTimeline } from '../deliveries/EventTimeline';
@@ -9,7 +9,6 @@ import { ShedCode } from '../deliveries/ShedCode';
 import { PinMap } from '../maps/PinMap';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { QueryView } from '../ui/QueryView';
 import { Text } from '../ui/Text';
 import { PeopleCard } from './PeopleCard';
 import { ProofPhotos } from './ProofPhotos';
@@ -67,14 +66,5 @@ export function DeliveryBody({
       <PeopleCard delivery={delivery} />
       <EventTimeline events={delivery.events} />
     </>
-  );
-}
-
-/** The same, loaded by its id: the back office's read-only view. */
-export function DeliveryRecord({ id }: { id: string }): ReactElement {
-  return (
-    <QueryView query={useDelivery(id)}>
-      {(delivery) => <DeliveryBody delivery={delivery} />}
-    </QueryView>
   );
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ShedDelivery } from '@/components/review/ShedDelivery';
+import { ReadOnlyDelivery } from '@/components/review/ReadOnlyDelivery';
 import { SupervisorDelivery } from '@/components/review/SupervisorDelivery';
 import { VendorDelivery } from '@/components/vendor/VendorDelivery';
 import { useSession } from '@/hooks/useSession';
@@ -11,5 +11,5 @@ export default function DeliveryScreen(): ReactElement {
   if (role === 'vendor') return <VendorDelivery key={id} id={id} />;
   if (role === 'supervisor')
     return <SupervisorDelivery key={id} id={id} after={after} />;
-  return <ShedDelivery key={id} id={id} />;
+  return <ReadOnlyDelivery key={id} id={id} />;
 }

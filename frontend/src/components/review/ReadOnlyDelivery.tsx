@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDelivery } from '@/hooks/useDeliveries';
+import { useSession } from '@/hooks/useSession';
 import { AskAboutThis } from '../feedback/AskAboutThis';
 import { QueryView } from '../ui/QueryView';
 import { Screen } from '../ui/Screen';
@@ -8,8 +9,9 @@ import { DeliveryBody } from './DeliveryBody';
 import { RequestLink } from './RequestLink';
 
 /** For a reader who changes nothing: the shed's user, or an admin. */
-export function ShedDelivery({ id }: { id: string }): ReactElement {
+export function ReadOnlyDelivery({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const { user } = useSession();
   const query = useDelivery(id);
   return (
     <Screen title={t('review.delivery')} onRefresh={query.refresh}>
@@ -18,7 +20,7 @@ export function ShedDelivery({ id }: { id: string }): ReactElement {
           <>
             <DeliveryBody delivery={delivery} />
             <RequestLink id={delivery.requestId} />
-            <AskAboutThis deliveryId={id} />
+            {user?.role === 'cowshed' && <AskAboutThis deliveryId={id} />}
           </>
         )}
       </QueryView>
