@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { parseNumber } from '#rules/digits';
 import { PROOF_KINDS, type ProofKind } from '#rules/enums';
 import type { FieldProblem } from '#rules/errors';
@@ -49,6 +49,7 @@ export function ProofForm({
   const format = useFormat();
   const { isOnline } = useConnection();
   const scroll = useRef<ScrollView>(null);
+  const quantityTop = useRef(0);
   const check = useCodeCheck();
   const [shooting, setShooting] = useState<ProofKind>();
   const [code, setCode] = useState('');
@@ -78,7 +79,9 @@ export function ProofForm({
 
   async function finish(): Promise<void> {
     setHasTried(true);
-    if (received === null || isCodeShort) return scroll.current?.scrollToEnd();
+    if (received === null)
+      return scroll.current?.scrollTo({ y: quantityTop.current });
+    if (isCodeShort) return scroll.current?.scrollToEnd();
     const result = await check.run({
       id: job.id,
       code,
@@ -136,13 +139,19 @@ export function ProofForm({
           ))}
         </Row>
       </StepCard>
-      <QuantityStep
-        delivery={job}
-        typed={quantity}
-        received={received}
-        problem={hasTried || quantity ? problem : undefined}
-        onChange={onChangeQuantity}
-      />
+      <View
+        onLayout={({ nativeEvent }) =>
+          (quantityTop.current = nativeEvent.layout.y)
+        }
+      >
+        <QuantityStep
+          delivery={job}
+          typed={quantity}
+          received={received}
+          problem={hasTried || quantity ? problem : undefined}
+          onChange={onChangeQuantity}
+        />
+      </View>
       <StepCard number={3} title={t('proof.code.title')} isDone={false}>
         {!isOnline && (
           <Notice
