@@ -44,6 +44,9 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
+// The first test also compiles every route.
+jest.setTimeout(180_000);
+
 let posts: Call[];
 let count = 0;
 const appListeners = new Set<(state: any) => void>();
