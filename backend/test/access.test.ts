@@ -4,7 +4,7 @@ import { newPhone, picture, wrongCode } from './support/programme';
 import { TestServer } from './support/test-server';
 import { times } from './support/with-team';
 
-let server, team, other, actors;
+let server, team, other, actors, enquiry;
 
 beforeAll(async () => {
   server = await TestServer.start();
@@ -20,6 +20,12 @@ beforeAll(async () => {
     auditor: await server.newUser('admin', { readOnly: true }),
     nobody: server.stranger,
   };
+  const { storageKey } = await ok(
+    team.keeper.upload('/photos', await picture(), { kind: 'screenshot' }),
+  );
+  enquiry = await ok(
+    team.keeper.post('/feedback', { ...ENQUIRY, screenshotKey: storageKey }),
+  );
 });
 afterAll(() => server.stop());
 
@@ -41,6 +47,13 @@ const onDelivery = (step, body?) => async () => {
   const delivery = await team.delivery(step);
   return { id: delivery.id, body: body?.(delivery) };
 };
+const ENQUIRY = {
+  kind: 'enquiry',
+  subject: 'Late',
+  message: 'Where is it?',
+  appVersion: '1',
+};
+const onEnquiry = (body?) => () => ({ id: enquiry.id, body });
 const withBody = (body) => () => ({ body: body() });
 
 const NEW_RECORDS = {
@@ -241,6 +254,65 @@ const ROUTES = [
       (await ok(team.keeper.get('/notifications'))).items[0]
     ),
   ],
+
+  [
+    'GET /admin/imports/{kind}/template.xlsx',
+    ADMINS,
+    () => ({ id: 'villages' }),
+  ],
+  [
+    'POST /admin/imports/{kind}',
+    ['admin'],
+    () => ({
+      id: 'villages',
+      file: Buffer.from('name,district\nNew,Anand'),
+      body: {},
+      fileName: 'villages.csv',
+    }),
+  ],
+
+  ['GET /analytics/dashboard', SIGNED_IN],
+  ['GET /analytics/summary', SIGNED_IN],
+  ['GET /analytics/breakdown', SIGNED_IN, () => ({ query: { by: 'day' } })],
+  [
+    'GET /analytics/deliveries',
+    SIGNED_IN,
+    () => ({ query: { figure: 'total' } }),
+  ],
+  ['GET /analytics/reach', SIGNED_IN, () => ({ query: { of: 'sheds' } })],
+  [
+    'GET /analytics/requests',
+    [...KEEPERS, ...SUPERVISORS, ...ADMINS],
+    () => ({ query: { figure: 'decided' } }),
+  ],
+  ...['unserved', 'ledger.csv', 'ledger.xlsx', 'report.pdf'].map((name) => [
+    `GET /analytics/${name}`,
+    [...SUPERVISORS, ...ADMINS],
+  ]),
+
+  ['POST /feedback', SIGNED_IN, withBody(() => ENQUIRY)],
+  [
+    'POST /feedback/signed-out',
+    ANYONE,
+    withBody(() => ({ phone: newPhone(), message: 'No SMS' })),
+  ],
+  ['GET /feedback', SIGNED_IN],
+  ['GET /feedback/waiting', SUPERVISORS],
+  ['GET /feedback/figures', ADMINS],
+  ['GET /feedback/export.csv', ADMINS],
+  ['GET /feedback/{id}', SHED_SIDE, onEnquiry()],
+  ['GET /feedback/{id}/screenshot', SHED_SIDE, onEnquiry()],
+  [
+    'PATCH /feedback/{id}',
+    ['keeper', 'supervisor', 'admin'],
+    onEnquiry({ status: 'closed' }),
+  ],
+  [
+    'POST /feedback/{id}/replies',
+    ['keeper', 'supervisor', 'admin'],
+    onEnquiry({ message: 'Soon' }),
+  ],
+  ['POST /feedback/{id}/read', ['keeper'], onEnquiry()],
 ];
 
 test('the table has every route', () => {
