@@ -1,7 +1,7 @@
 import { metresBetween, type Position } from './geo';
 
-export const POINT_EVERY_MS = 60_000;
-export const POINT_EVERY_METRES = 100;
+const POINT_EVERY_MS = 60_000;
+const POINT_EVERY_METRES = 100;
 /** Tracking stops by itself this long after a delivery went out. */
 export const TRIP_HOURS = 12;
 
