@@ -40,7 +40,7 @@ export function valuesOf<Kept extends object>(
   record: Kept | undefined,
 ): Values {
   return Object.fromEntries(
-    fields.map(({ name, type, picked }) => {
+    fields.map(({ name, type, picked }): [string, Value] => {
       const stored = (
         record as Record<string, string | number | null> | undefined
       )?.[name];
