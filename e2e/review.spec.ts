@@ -127,7 +127,7 @@ test('offline, a verdict is not offered or queued', async ({
   expect((await read(team, delivery)).status).toBe('delivered');
 });
 
-test('a photo zooms by button and by pinch, and is downloaded once', async ({
+test('a photo zooms by button and by pinch, and only then is downloaded whole', async ({
   team,
   openApp,
 }) => {
@@ -166,5 +166,6 @@ test('a photo zooms by button and by pinch, and is downloaded once', async ({
       ],
     });
   await expect.poll(width).toBeGreaterThan(1500);
-  expect(downloads).toHaveLength(2);
+  const sizes = downloads.map((url) => new URL(url).searchParams.get('size'));
+  expect(sizes).toEqual(['preview', 'preview', 'full']);
 });

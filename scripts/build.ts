@@ -49,6 +49,8 @@ const STEPS: Record<string, Step> = {
     inputs: [
       'frontend/src',
       'frontend/assets',
+      'frontend/index.ts',
+      'frontend/metro.config.js',
       'frontend/app.config.ts',
       'frontend/package.json',
       'rules',

@@ -35,6 +35,20 @@ test('a photo is served upright, without its metadata', async () => {
   });
 });
 
+test('a preview is small', async () => {
+  const file = await blank(1600, 1200).jpeg().toBuffer();
+  const { id } = await ok(
+    team.keeper.upload('/photos', file, { kind: 'screenshot' }),
+  );
+  const preview = await ok(
+    team.keeper.get(`/photos/${id}`, { size: 'preview' }),
+  );
+  expect(await sharp(preview).metadata()).toMatchObject({
+    width: 480,
+    height: 360,
+  });
+});
+
 test.each(['png', 'webp'])('a %s is taken too', async (format) => {
   const file = await blank(20, 20).toFormat(format).toBuffer();
   await team.keeper.upload('/photos', file, { kind: 'screenshot' }).expect(201);

@@ -1,4 +1,4 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { Response } from 'express';
@@ -29,6 +29,10 @@ export class PhotoStore {
     await syncFolder(dirname(file));
     if (firstNewFolder)
       await Promise.all([this.root, dirname(this.root)].map(syncFolder));
+  }
+
+  read(storageKey: string): Promise<Buffer> {
+    return readFile(join(this.root, storageKey));
   }
 
   send(storageKey: string, response: Response): void {

@@ -4,6 +4,7 @@ import {
   Get,
   Param,
   Post,
+  Query,
   Res,
   UploadedFile,
 } from '@nestjs/common';
@@ -14,7 +15,8 @@ import { LIMITS } from '#rules/limits';
 import { type Caller, CurrentCaller } from '../access/caller';
 import { For, ForOwnAccount } from '../access/route-access';
 import { TakesFile } from '../http/takes-file';
-import { PhotoBody, StoredPhotoDto } from './dto/photo.dto';
+import { previewOf } from './images';
+import { PhotoBody, PhotoQuery, StoredPhotoDto } from './dto/photo.dto';
 import { PhotoStore } from './photo-store';
 import { PhotosService } from './photos.service';
 
@@ -42,8 +44,14 @@ export class PhotosController {
   async download(
     @CurrentCaller() caller: Caller,
     @Param('id') id: string,
+    @Query() { size }: PhotoQuery,
     @Res() response: Response,
   ): Promise<void> {
-    this.store.send(await this.photos.storageKeyOf(caller, id), response);
+    const storageKey = await this.photos.storageKeyOf(caller, id);
+    if (size === 'preview')
+      response
+        .type('jpeg')
+        .send(await previewOf(await this.store.read(storageKey)));
+    else this.store.send(storageKey, response);
   }
 }

@@ -17,7 +17,7 @@ import {
   invalidInput,
   refuseProblems,
 } from '../http/api-error';
-import { cleanImage } from './clean-image';
+import { cleanImage } from './images';
 import type { PhotoBody, StoredPhotoDto } from './dto/photo.dto';
 import { PhotoStore } from './photo-store';
 

@@ -15,25 +15,23 @@ sessionStore.subscribe((session) => {
   if (!session) Image.clearDiskCache().catch(() => undefined);
 });
 
-/** A photo on the server, which needs the bearer token. */
-export function usePhotoSource(
-  photoId: string | null | undefined,
-): PhotoSource {
+/** A picture on the server, which needs the bearer token. */
+export function usePhotoSource(path: string | undefined): PhotoSource {
   const session = useStore(sessionStore);
   const token = session?.token;
   const userId = session?.user.id;
   return useMemo(
     () => ({
       source:
-        photoId && token
+        path && token
           ? {
-              uri: `${API_URL}/photos/${photoId}`,
-              cacheKey: `${userId} ${photoId}`,
+              uri: `${API_URL}${path}`,
+              cacheKey: `${userId} ${path}`,
               headers: { Authorization: `Bearer ${token}` },
             }
           : undefined,
       hasFailed: false,
     }),
-    [photoId, token, userId],
+    [path, token, userId],
   );
 }

@@ -4,47 +4,42 @@ import { sessionStore } from '@/services/session/sessionStore';
 import { useConnection } from './useConnection';
 import type { PhotoSource } from './usePhotoSource';
 
-/** A photo never changes, so a list, its record and the zoom share one download. */
+/** A photo never changes, so a list and its record share one download. */
 const downloads = new Map<string, Promise<Blob>>();
 const KEPT_PHOTOS = 60;
 sessionStore.subscribe((session) => {
   if (!session) downloads.clear();
 });
 
-function download(photoId: string): Promise<Blob> {
-  const kept = downloads.get(photoId);
+function download(path: string): Promise<Blob> {
+  const kept = downloads.get(path);
   if (kept) return kept;
-  const blob = api
-    .download(`/photos/${photoId}`)
-    .then((bytes) => new Blob([bytes]));
-  downloads.set(photoId, blob);
-  blob.catch(() => downloads.delete(photoId));
+  const blob = api.download(path).then((bytes) => new Blob([bytes]));
+  downloads.set(path, blob);
+  blob.catch(() => downloads.delete(path));
   const [oldest] = downloads.keys();
   if (oldest && downloads.size > KEPT_PHOTOS) downloads.delete(oldest);
   return blob;
 }
 
 /** An img element cannot send a header, so the photo is fetched into a blob. */
-export function usePhotoSource(
-  photoId: string | null | undefined,
-): PhotoSource {
+export function usePhotoSource(path: string | undefined): PhotoSource {
   const { isOnline } = useConnection();
-  const [loaded, setLoaded] = useState<{ photoId: string; uri?: string }>();
-  const current = loaded?.photoId === photoId ? loaded : undefined;
+  const [loaded, setLoaded] = useState<{ path: string; uri?: string }>();
+  const current = loaded?.path === path ? loaded : undefined;
   const uri = current?.uri;
 
   useEffect(() => {
-    if (!photoId || uri) return;
+    if (!path || uri) return;
     let isWanted = true;
-    download(photoId).then(
-      (blob) =>
-        isWanted && setLoaded({ photoId, uri: URL.createObjectURL(blob) }),
-      () => isWanted && setLoaded({ photoId }),
+    download(path).then(
+      (blob) => isWanted && setLoaded({ path, uri: URL.createObjectURL(blob) }),
+      () => isWanted && setLoaded({ path }),
     );
     return () => {
       isWanted = false;
     };
-  }, [photoId, uri, isOnline]);
+  }, [path, uri, isOnline]);
 
   useEffect(() => {
     if (!uri) return;

@@ -30,6 +30,12 @@ export class PhotoBody {
   mocked?: boolean;
 }
 
+export class PhotoQuery {
+  /** A preview is 480 pixels across at most. The default is `full`. */
+  @ChoiceField(['full', 'preview'], { optional: true })
+  size?: 'full' | 'preview';
+}
+
 export class StoredPhotoDto {
   id!: string;
   storageKey!: string;

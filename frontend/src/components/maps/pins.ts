@@ -24,5 +24,9 @@ export const PIN_LOOKS: Record<
     color: fodderTints.green.ink,
     lean: { x: -1, y: 1 },
   },
-  bill: { icon: 'receipt', color: tints.waiting.ink, lean: { x: 1, y: 1 } },
+  bill: {
+    icon: 'receipt-text-outline',
+    color: tints.waiting.ink,
+    lean: { x: 1, y: 1 },
+  },
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useConnection } from '@/hooks/useConnection';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { photoPath } from '@/services/api/photos';
 import { colors, space } from '@/styles/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -22,7 +23,9 @@ export function ServerPhoto(props: ServerPhotoProps): ReactElement {
   const [failedWhile, setFailedWhile] = useState<{ isOnline: boolean }>();
   const [hasLoaded, setHasLoaded] = useState(false);
   const { t } = useTranslation();
-  const { source, hasFailed } = usePhotoSource(props.photoId);
+  const { source, hasFailed } = usePhotoSource(
+    photoPath(props.photoId, props.whole ? 'full' : 'preview'),
+  );
   if (failedWhile && failedWhile.isOnline !== isOnline)
     setFailedWhile(undefined);
 

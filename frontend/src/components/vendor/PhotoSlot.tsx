@@ -6,6 +6,7 @@ import type { ProofKind } from '#rules/enums';
 import { useFilePreview } from '@/hooks/useFilePreview';
 import { useUnconfirmed } from '@/hooks/useOutbox';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { photoPath } from '@/services/api/photos';
 import { hasPhoto, type Job } from '@/services/vendorWork';
 import { colors, radius, space, tints } from '@/styles/theme';
 import { Icon } from '../ui/Icon';
@@ -42,8 +43,9 @@ export function PhotoSlot({
   const preview = useFilePreview(lastTaken?.file);
   const [goneUri, setGoneUri] = useState<string>();
   const uri = preview === goneUri ? undefined : preview;
+  const sentId = local?.photoId ?? job[`${kind}PhotoId`];
   const sent = usePhotoSource(
-    uri || isUnsent ? null : (local?.photoId ?? job[`${kind}PhotoId`]),
+    sentId && !uri && !isUnsent ? photoPath(sentId, 'preview') : undefined,
   );
   const tint = isUnsent ? tints.waiting : tints.done;
 

@@ -2,8 +2,10 @@ import * as SecureStore from 'expo-secure-store';
 
 const KEY = 'session';
 
-// The background task reads the token while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// The background task reads the token while the phone is locked. No backup gets it.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 export function readVault(): Promise<string | null> {
   return SecureStore.getItemAsync(KEY, OPTIONS);

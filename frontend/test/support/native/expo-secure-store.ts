@@ -1,10 +1,14 @@
 import { phone } from '../phone';
 
-export const AFTER_FIRST_UNLOCK = 0;
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 0;
 
 export async function getItemAsync(key: string) {
   const item = phone.keychain.get(key);
-  if (item && phone.isLocked && item.accessible !== AFTER_FIRST_UNLOCK)
+  if (
+    item &&
+    phone.isLocked &&
+    item.accessible !== AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
+  )
     throw new Error('User interaction is not allowed');
   return item?.value ?? null;
 }

@@ -3,6 +3,7 @@ import { LIMITS } from '#rules/limits';
 import { ApiError, invalidInput } from '../http/api-error';
 
 const LONGEST_SIDE = 2048;
+const PREVIEW_SIDE = 480;
 
 // No other decoder ever sees an upload.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -42,4 +43,14 @@ export async function cleanImage(upload: Buffer): Promise<Buffer> {
     .jpeg({ quality: 85 })
     .toBuffer()
     .catch(notAnImage);
+}
+
+export function previewOf(stored: Buffer): Promise<Buffer> {
+  return sharp(stored)
+    .resize(PREVIEW_SIDE, PREVIEW_SIDE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .jpeg({ quality: 70 })
+    .toBuffer();
 }
