@@ -185,3 +185,13 @@ test('a pending request is edited, withdrawn and asked for again', async ({
   await radio(page, 'Withdrawn').click();
   await expect(button(page, /Bajra · 75 kg/)).toBeVisible();
 });
+
+test('asking again for a weekly request carries on from its end, on the same weekday', async ({
+  openApp,
+  team,
+}) => {
+  const weekly = { frequency: 'weekly', endDate: '2027-03-09' };
+  const [{ requestId }] = await team.schedule(weekly);
+  const page = await openApp(team.keeper, `/shed/new?again=${requestId}`);
+  await expect(text(page, 'March 2027: 15, 22')).toBeVisible();
+});

@@ -33,10 +33,12 @@ export function useRequestWords(): RequestWords {
     total: (request) => {
       const { quantity, unit } = request;
       const count = deliveryDates(request).length;
+      const total = format.quantity(multiplyQuantity(quantity, count), unit);
       return t('requests.total', {
         count,
         each: format.quantity(quantity, unit),
-        total: format.quantity(multiplyQuantity(quantity, count), unit),
+        // A line never breaks between the total and its unit.
+        total: total.replace(' ', '\u00a0'),
       });
     },
   };

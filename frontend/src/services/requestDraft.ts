@@ -6,6 +6,7 @@ import {
   requestProblems,
   type RequestProblems,
 } from '#rules/requests';
+import { deliveryDates } from '#rules/schedule';
 import type { FodderRequest } from '@/types/api';
 
 export const NEW_REQUEST_DRAFT = 'request';
@@ -70,15 +71,21 @@ export function movedTo(period: Period, startDate: Day): Period {
   return { startDate, endDate: addDays(startDate, span) };
 }
 
-/** A granted request is repeated after it ends; any other, on its own days if they are ahead. */
+const later = (one: Day, other: Day): Day => (one > other ? one : other);
+
+/**
+ * A granted request carries on in its rhythm after it ends, so a weekly one
+ * keeps its weekday. Any other keeps its own days, if they are still ahead.
+ */
 export function repeatOf(request: FodderRequest, today: Day): RequestDraft {
-  const tomorrow = addDays(today, 1);
-  const wanted =
-    request.status === 'approved'
-      ? addDays(request.endDate, 1)
-      : request.startDate;
-  return {
-    ...toDraft(request),
-    ...movedTo(request, wanted > tomorrow ? wanted : tomorrow),
-  };
+  const wasGranted = ['approved', 'completed'].includes(request.status);
+  const earliest = later(
+    addDays(today, 1),
+    wasGranted ? addDays(request.endDate, 1) : request.startDate,
+  );
+  const inRhythm = wasGranted
+    ? deliveryDates({ ...request, endDate: addDays(earliest, 6) })
+    : [];
+  const start = inRhythm.find((day) => day >= earliest) ?? earliest;
+  return { ...toDraft(request), ...movedTo(request, start) };
 }

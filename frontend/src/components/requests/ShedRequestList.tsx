@@ -43,22 +43,23 @@ export function ShedRequestList({
     <PagedList<FodderRequest | QueuedRequest>
       query={{ ...query, items }}
       header={
-        <ChipGroup
-          hideLabel
-          scroll
-          label={t('requests.list.filter')}
-          options={[
-            { value: 'all', label: t('requests.list.all') },
-            ...REQUEST_STATUSES.map((value) => ({
-              value,
-              label: t(`status.name.${value}`),
-            })),
-          ]}
-          value={status ?? 'all'}
-          onChange={(chosen) =>
-            onStatusChange(REQUEST_STATUSES.find((each) => each === chosen))
-          }
-        />
+        (status || items.length > 0) && (
+          <ChipGroup
+            hideLabel
+            label={t('requests.list.filter')}
+            options={[
+              { value: 'all', label: t('requests.list.all') },
+              ...REQUEST_STATUSES.map((value) => ({
+                value,
+                label: t(`status.name.${value}`),
+              })),
+            ]}
+            value={status ?? 'all'}
+            onChange={(chosen) =>
+              onStatusChange(REQUEST_STATUSES.find((each) => each === chosen))
+            }
+          />
+        )
       }
       renderItem={(item) =>
         'kind' in item ? (
