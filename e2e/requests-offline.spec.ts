@@ -52,7 +52,10 @@ test('a request made offline waits, and goes when the signal is back', async ({
   openApp,
   team,
 }) => {
+  await team.schedule();
+  const pending = () => team.keeper.all('/requests', { status: 'pending' });
   const page = await openThenGoOffline(openApp, team.keeper);
+  // A filter that was left on must not hide the waiting request.
   await tab(page, 'Requests').click();
   await radio(page, 'Rejected').click();
   await tab(page, 'New request').click();
@@ -60,12 +63,12 @@ test('a request made offline waits, and goes when the signal is back', async ({
   await button(page, 'Send request').click();
   await expect(text(page, 'Waiting to send')).toBeVisible();
   await expect(text(page, 'Makai · 30 kg')).toBeVisible();
-  expect(await team.keeper.all('/requests')).toEqual([]);
+  expect(await pending()).toEqual([]);
 
   await page.context().setOffline(false);
   await expect(button(page, /Makai · 30 kg.*Pending/)).toBeVisible();
   await expect(text(page, 'Waiting to send')).toBeHidden();
-  expect(await team.keeper.all('/requests')).toHaveLength(1);
+  expect(await pending()).toHaveLength(1);
 });
 
 test('a queued request whose start has passed comes back, and asks before it replaces a draft', async ({
