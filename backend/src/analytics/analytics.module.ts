@@ -7,17 +7,22 @@ import { ShedDashboard } from './dashboards/shed-dashboard.service';
 import { VendorDashboard } from './dashboards/vendor-dashboard.service';
 import { Workload } from './dashboards/workload.service';
 import { DrillDowns } from './drill-downs.service';
+import { ExportsController } from './exports/exports.controller';
+import { Ledgers } from './exports/ledger.service';
 import { Places } from './places.service';
+import { ReportContents } from './report/report-contents.service';
 import { Summaries } from './summaries.service';
 
 @Module({
   imports: [DeliveriesModule],
-  controllers: [AnalyticsController],
+  controllers: [AnalyticsController, ExportsController],
   providers: [
     Breakdowns,
     Dashboards,
     DrillDowns,
+    Ledgers,
     Places,
+    ReportContents,
     ShedDashboard,
     Summaries,
     VendorDashboard,

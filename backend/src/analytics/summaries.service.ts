@@ -16,6 +16,14 @@ import { decisionsIn, deliveriesIn, scan, type Scope } from './scope';
 import { rateOf, toFigures, totalsQuery, type TotalsRow } from './totals';
 import { decisionTenths, reviewTenths, toHours, type Wait } from './turnaround';
 
+const AS_OF_STEP_MS = 5 * 60_000;
+
+/** Rounded down, so that figures which have not changed can be answered with a 304. */
+export function asOf(clock: Clock): string {
+  const now = clock.now().getTime();
+  return new Date(now - (now % AS_OF_STEP_MS)).toISOString();
+}
+
 export function previousOf(scope: Scope): Scope {
   return { ...scope, ...previousPeriod(scope, scope.today) };
 }
@@ -30,7 +38,6 @@ export class Summaries {
 
   async summary(scope: Scope): Promise<SummaryDto> {
     const { engine } = this.db;
-    const asOf = this.clock.now().toISOString();
     const [current, previous, review, decision] = await Promise.all([
       this.ofPeriod(scope),
       this.ofPeriod(previousOf(scope)),
@@ -45,7 +52,12 @@ export class Summaries {
         sql`FodderRequest r WHERE ${decisionsIn(scope)}`,
       ),
     ]);
-    return { asOf, ...current, turnaround: { decision, review }, previous };
+    return {
+      asOf: asOf(this.clock),
+      ...current,
+      turnaround: { decision, review },
+      previous,
+    };
   }
 
   async figures(scope: Scope): Promise<PeriodFiguresDto> {

@@ -13,7 +13,7 @@ import type {
 import type { BreakdownPage } from '../dto/figures.dto';
 import { pageOfList } from '../page-of-list';
 import type { Scope } from '../scope';
-import { Summaries } from '../summaries.service';
+import { asOf, Summaries } from '../summaries.service';
 import { ShedDashboard } from './shed-dashboard.service';
 import { VendorDashboard } from './vendor-dashboard.service';
 import { Workload } from './workload.service';
@@ -37,7 +37,7 @@ export class Dashboards {
     const { role } = scope.caller;
     const common = {
       role,
-      asOf: this.clock.now().toISOString(),
+      asOf: asOf(this.clock),
       today: scope.today,
     };
     switch (role) {

@@ -82,7 +82,7 @@ export class ReachQuery extends PagedFiguresQuery {
 }
 
 export class ExportQuery extends FiguresQuery {
-  /** The report's default is the caller's language; the ledger's is English. */
+  /** Of the report; the default is the caller's. The ledger has names in both. */
   @ChoiceField(LANGUAGES, optional)
   language?: Language;
 }
