@@ -12,9 +12,11 @@ async function prefetch(pattern: RegExp): Promise<void> {
   await Promise.allSettled(files.map((file) => routes(file)));
 }
 
-/** Left to the router, the nested layouts would load one after another. */
+/** Left to the router, the nested layouts and the first screen would load one after another. */
 export function prefetchShell(): Promise<void> {
-  return prefetch(/_layout|^\.\/(index|language|sign-in)\./);
+  return prefetch(
+    /_layout|^\.\/(index|language|sign-in)\.|\/(shed|supervisor|vendor)\/index\./,
+  );
 }
 
 /** Lets a screen open for the first time with no connection. */
