@@ -15,6 +15,10 @@ const { WALK_PICTURES } = process.env;
 const ENGLISH_ON: [string, RegExp][] = [
   ['/language', /Language/],
   ['/feedback/bug', /^(\/|GET |X11|Mac|Windows|.*Chrom).*/s],
+  // These tables have a column of English names, and a sheet has English headings.
+  ['/office/villages', /^(Gokulpur|Madhuvan|Nandgam|Rampur)$/],
+  ['/office/fodder-types', /^(Makai|Gajar|Bajra|Jowar)$/],
+  ['/office/sheds/import', /\(\w+\)/g],
 ];
 
 const test = base.extend<any, any>({
@@ -61,6 +65,10 @@ const test = base.extend<any, any>({
         await expect(
           page.getByRole('progressbar', { name: gu.common.loading }),
         ).toHaveCount(0);
+        expect(
+          await page.getByText(gu.feedback.crash.title).count(),
+          `${name} crashed`,
+        ).toBe(0);
         const allowed = ENGLISH_ON.find(([path]) => name.startsWith(path));
         for (const problem of await problemsOn(page, allowed?.[1]))
           problems.push(`${name}: ${problem}`);
@@ -80,7 +88,7 @@ async function keepPicture(page, path) {
   const size = page.viewportSize();
   const hidden = await page.evaluate(() =>
     Math.max(
-      ...[...document.querySelectorAll('div')]
+      ...[...document.querySelectorAll('*')]
         .filter((each) => getComputedStyle(each).overflowY === 'auto')
         .map((each) => each.scrollHeight - each.clientHeight),
       0,

@@ -22,7 +22,7 @@ function readScreen() {
     const labels = ['aria-label', 'aria-valuetext', 'alt', 'placeholder'].map(
       (name) => element.getAttribute(name),
     );
-    words.push(text, ...labels);
+    words.push(text, ...(element.closest('[aria-hidden=true]') ? [] : labels));
     if (!text.trim() && !element.matches('input, select, [role=button]'))
       continue;
 
