@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useWidth } from '@/hooks/useWidth';
 import { colors, radius, space } from '@/styles/theme';
+import type { Action } from '../ui/Button';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,10 +22,12 @@ interface ColumnChartProps {
   columns: Column[];
   series: Series[];
   height?: number;
+  /** Beside the switch for the values. */
+  option?: Action;
 }
 
 const MAX_BAR_WIDTH = 44;
-const TICK_LETTER_WIDTH = 8;
+const TICK_LETTER_WIDTH = 9;
 const AXIS_LINE_HEIGHT = 18;
 const ROUND_TOPS = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8, 10];
 
@@ -35,6 +38,16 @@ function axisTop(value: number): number {
   return tops.find((top) => top >= value && top % 2 === 0) ?? 10 * scale;
 }
 
+function Link({ label, onPress }: Action): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.toggle}>
+      <Text variant="caption" bold color={colors.action}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /**
  * Columns over time. They can be thinner than a thumb, so a tap only chooses
  * one; the row above the chart, or a second tap, opens it.
@@ -43,6 +56,7 @@ export function ColumnChart({
   columns,
   series,
   height = 140,
+  option,
 }: ColumnChartProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -127,15 +141,15 @@ export function ColumnChart({
       </Row>
       <Row spread wrap style={styles.foot}>
         <Legend series={series} />
-        <Touchable
-          aria-expanded={showsValues}
-          onPress={() => setShowsValues(!showsValues)}
-          style={styles.toggle}
-        >
-          <Text variant="caption" bold color={colors.action}>
-            {t(`analytics.chart.${showsValues ? 'hideValues' : 'showValues'}`)}
-          </Text>
-        </Touchable>
+        <Row gap="card">
+          {option && <Link {...option} />}
+          <Link
+            label={t(
+              `analytics.chart.${showsValues ? 'hideValues' : 'showValues'}`,
+            )}
+            onPress={() => setShowsValues(!showsValues)}
+          />
+        </Row>
       </Row>
       {showsValues &&
         columns.map((column) => <ValueRow key={column.id} {...column} />)}

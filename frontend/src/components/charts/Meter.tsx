@@ -10,6 +10,8 @@ interface MeterProps {
   /** The default is the parts' sum, so that they fill the bar. */
   max?: number;
   height?: number;
+  /** A line across the bar, such as at a capacity. */
+  mark?: number;
 }
 
 /** One horizontal bar, on a track. */
@@ -18,6 +20,7 @@ export function Meter({
   palette,
   max = parts.reduce((sum, part) => sum + part, 0),
   height = 12,
+  mark,
 }: MeterProps): ReactElement {
   const [width, onLayout] = useWidth();
   return (
@@ -29,11 +32,22 @@ export function Meter({
         thickness={1}
         {...{ palette, max, width, height }}
       />
+      {mark !== undefined && mark < max && (
+        <View style={[styles.mark, { left: (width * mark) / max }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  mark: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 3,
+    borderRadius: 2,
+    backgroundColor: colors.body,
+  },
   track: {
     position: 'absolute',
     inset: 0,

@@ -51,7 +51,7 @@ export function Bars({
         width={width + MARGIN.left + MARGIN.right}
         height={height + MARGIN.top + MARGIN.bottom}
         barWidthRatio={thickness}
-        barRadius={3}
+        barRadius={horizontal ? 3 : 1.5}
         theme={THEME}
         legend={false}
         showHorizontalGridLines={false}

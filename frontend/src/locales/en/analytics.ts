@@ -14,7 +14,11 @@ export const analytics = {
   villages_other: '{{number}} villages',
   cattle: '{{number}} cattle',
   hours: '{{number}} h',
-  measure: { label: 'Unit', kg: 'kg', bundles: 'bundles' },
+  measure: {
+    show: { kg: 'Show kg', bundles: 'Show bundles' },
+    kg: 'kg',
+    bundles: 'bundles',
+  },
   category: { dry: 'Dry', green: 'Green' },
   dimension: {
     village: 'Village',
@@ -81,7 +85,7 @@ export const analytics = {
     earlier: 'Deliveries',
     nothing: 'No deliveries on this day',
   },
-  waiting: { oldest: 'Oldest: {{age}}', clear: 'All clear' },
+  waiting: { oldest: 'Oldest: {{age}}' },
   shed: {
     next: 'Next delivery',
     alsoComing: 'Also coming',

@@ -16,7 +16,11 @@ export const analytics: typeof en = {
   villages_other: '{{number}} ગામ',
   cattle: '{{number}} પશુ',
   hours: '{{number}} કલાક',
-  measure: { label: 'એકમ', kg: 'કિલો', bundles: 'પૂળા' },
+  measure: {
+    show: { kg: 'કિલો બતાવો', bundles: 'પૂળા બતાવો' },
+    kg: 'કિલો',
+    bundles: 'પૂળા',
+  },
   category: { dry: 'સૂકો', green: 'લીલો' },
   dimension: {
     village: 'ગામ',
@@ -83,7 +87,7 @@ export const analytics: typeof en = {
     earlier: 'ડિલિવરી',
     nothing: 'આ દિવસે કોઈ ડિલિવરી નથી',
   },
-  waiting: { oldest: 'સૌથી જૂનું: {{age}}', clear: 'આમાં કંઈ બાકી નથી' },
+  waiting: { oldest: 'સૌથી જૂનું: {{age}}' },
   shed: {
     next: 'હવે પછીની ડિલિવરી',
     alsoComing: 'આ પણ આવશે',

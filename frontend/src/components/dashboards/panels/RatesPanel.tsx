@@ -66,7 +66,7 @@ export function MissedAndExcused({
     </ValueRow>
   );
   return (
-    <Grid min={180} gap="page" flush>
+    <Grid min={130} gap="page" flush>
       {row('missed')}
       {row('excused')}
     </Grid>

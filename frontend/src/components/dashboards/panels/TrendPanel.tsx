@@ -5,7 +5,6 @@ import { type Measure, MEASURES } from '#rules/figures';
 import { SHORT_MONTH_NAMES } from '#rules/format';
 import { monthOf, monthsIn, type Period } from '#rules/periods';
 import { type Column, ColumnChart } from '@/components/charts/ColumnChart';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { QueryView } from '@/components/ui/QueryView';
 import { useAllRows } from '@/hooks/useFigures';
 import { amountsOf, mainMeasure, useFigureWords } from '@/hooks/useFigureWords';
@@ -80,26 +79,19 @@ function ReceivedColumns({
 
   const { from, to } = selection;
   const ids = step === 'day' ? daysInRange(from, to) : monthsIn(selection);
+  const other = measures.find((one) => one !== measure);
   return (
-    <>
-      <ColumnChart
-        columns={ids.map(columnOf)}
-        series={series}
-        height={height}
-      />
-      {measures.length > 1 && (
-        <ChipGroup
-          hideLabel
-          label={t('analytics.measure.label')}
-          options={measures.map((value) => ({
-            value,
-            label: words.unit(value),
-          }))}
-          value={measure}
-          onChange={setChosen}
-        />
-      )}
-    </>
+    <ColumnChart
+      columns={ids.map(columnOf)}
+      series={series}
+      height={height}
+      option={
+        other && {
+          label: t(`analytics.measure.show.${other}`),
+          onPress: () => setChosen(other),
+        }
+      }
+    />
   );
 }
 

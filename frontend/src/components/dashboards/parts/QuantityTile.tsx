@@ -45,7 +45,7 @@ export function QuantityTile({
       <Change
         now={now[measure]}
         before={before[measure]}
-        show={(value) => words.amount(value, measure)}
+        show={words.rounded}
         better="up"
       />
     </StatTile>

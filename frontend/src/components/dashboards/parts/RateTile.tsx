@@ -43,7 +43,7 @@ export function RateTile({
           height={8}
         />
       }
-      detail={`${words.outOf(now.count, now.of)} ${unit}`.trim()}
+      detail={`${words.outOf(now.count, now.of)}\u00a0${unit}`.trim()}
       explanation={words.explanation(name)}
       onPress={() => openRows(drill)}
     >

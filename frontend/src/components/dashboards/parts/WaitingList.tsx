@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { colors, space, tints, type Tone } from '@/styles/theme';
+import { colors, radius, space, tints, type Tone } from '@/styles/theme';
 import { Explanation } from './Panel';
 
 export interface Waiting {
@@ -56,7 +56,6 @@ export function WaitingList({
   all: Waiting[]; /** More rows, which load their own counts. */
   children?: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
   const clear = all.filter(({ count }) => count === 0);
   return (
     <>
@@ -68,16 +67,16 @@ export function WaitingList({
       )}
       {children}
       {clear.length > 0 && (
-        <Row gap="md">
-          <IconTile icon="check-circle-outline" tint={tints.done} />
-          <Stack grow style={styles.words}>
-            <Text bold color={tints.done.ink}>
-              {t('analytics.waiting.clear')}
-            </Text>
-            <Text variant="caption">
-              {clear.map(({ title }) => title).join(' · ')}
-            </Text>
-          </Stack>
+        <Row wrap style={styles.clear}>
+          {clear.map(({ title }) => (
+            <Row key={title} gap="xs" style={styles.shrink}>
+              <Icon name="check" size={16} color={tints.done.ink} />
+              <Text
+                variant="caption"
+                color={tints.done.ink}
+              >{`${title}: 0`}</Text>
+            </Row>
+          ))}
         </Row>
       )}
     </>
@@ -87,4 +86,12 @@ export function WaitingList({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { gap: 0 },
+  shrink: { flexShrink: 1 },
+  clear: {
+    columnGap: space.between,
+    rowGap: space.xs,
+    padding: space.md,
+    borderRadius: radius.tile,
+    backgroundColor: tints.done.fill,
+  },
 });

@@ -39,6 +39,7 @@ function DayLoad({ load, capacityKg }: DayLoadProps): ReactElement {
             ({ category = 'dry' }) => fodderTints[category].solid,
           )}
           max={Math.max(load.kg, capacityKg ?? 0)}
+          mark={capacityKg}
           height={18}
         />
       </ValueRow>

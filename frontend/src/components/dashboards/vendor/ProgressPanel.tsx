@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RingPlot } from '@/components/charts/Plot';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -34,18 +35,22 @@ export function ProgressPanel({
         <Touchable
           onPress={() => openRows({ from: day, to: day, figure: 'arrived' })}
         >
-          <Row gap="card">
+          <Row gap="md">
             <RingPlot
               share={arrived / deliveries}
               color={CHART_COLORS.good}
-              size={92}
+              size={104}
             >
-              <Text variant="figure" maxFontSizeMultiplier={1}>
-                {arrived}
-              </Text>
+              <Icon
+                name={
+                  arrived === deliveries ? 'check-bold' : 'truck-check-outline'
+                }
+                size={34}
+                color={CHART_COLORS.good}
+              />
             </RingPlot>
             <Stack grow style={{ gap: 0 }}>
-              <Text variant="title">{words.outOf(arrived, deliveries)}</Text>
+              <Text variant="figure">{words.outOf(arrived, deliveries)}</Text>
               <Text color={colors.quiet}>
                 {t(
                   `analytics.vendor.${arrived === deliveries ? 'allDone' : 'done'}`,
