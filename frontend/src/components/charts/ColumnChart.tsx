@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { useWidth } from '@/hooks/useWidth';
-import { colors, radius, space } from '@/styles/theme';
+import { colors, space } from '@/styles/theme';
 import type { Action } from '../ui/Button';
 import { Row, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -78,8 +78,8 @@ export function ColumnChart({
   return (
     <Stack gap="sm">
       {chosen && (
-        <View style={styles.readout}>
-          <ValueRow {...chosen} />
+        <View>
+          <ValueRow boxed {...chosen} />
         </View>
       )}
       <Row aria-hidden align="flex-start" style={styles.chart}>
@@ -124,7 +124,8 @@ export function ColumnChart({
             {width > 0 &&
               columns.map(
                 ({ id, tick }, index) =>
-                  (columns.length - 1 - index) % tickEvery === 0 && (
+                  (columns.length - 1 - index) % tickEvery ===
+                    Math.floor((tickEvery - 1) / 2) && (
                     <Text
                       key={id}
                       variant="caption"
@@ -159,12 +160,6 @@ export function ColumnChart({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  readout: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.tile,
-    backgroundColor: colors.chip,
-  },
   chart: { marginTop: space.md },
   axis: {
     marginTop: -AXIS_LINE_HEIGHT / 2,
@@ -184,6 +179,6 @@ const styles = StyleSheet.create({
   base: { height: 1, marginBottom: -1, backgroundColor: colors.fieldBorder },
   ticks: { height: 24, marginTop: space.xs },
   tick: { position: 'absolute', width: 72, marginLeft: -36 },
-  foot: { rowGap: 0, marginVertical: -space.sm },
+  foot: { rowGap: 0, marginBottom: -space.sm },
   toggle: { justifyContent: 'center' },
 });

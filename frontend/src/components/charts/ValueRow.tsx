@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, space } from '@/styles/theme';
+import { colors, radius, space } from '@/styles/theme';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -13,6 +13,8 @@ interface ValueRowProps {
   leading?: ReactNode;
   /** For a row that heads or sums the others. */
   strong?: boolean;
+  /** On a tinted strip of its own. */
+  boxed?: boolean;
   onPress: () => void;
   /** Below the words, such as a bar. */
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function ValueRow({
   detail,
   leading,
   strong,
+  boxed,
   onPress,
   children,
 }: ValueRowProps): ReactElement {
@@ -32,7 +35,7 @@ export function ValueRow({
     <Touchable
       aria-label={[name, value, detail].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, boxed && styles.boxed]}
     >
       <Row>
         {leading}
@@ -54,6 +57,13 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: space.xs, paddingVertical: space.xs },
+  boxed: {
+    flexGrow: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.chip,
+  },
   name: { flex: 1 },
   value: { maxWidth: '60%', marginRight: -space.xs },
 });

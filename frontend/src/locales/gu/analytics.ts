@@ -38,9 +38,9 @@ export const analytics: typeof en = {
   },
   change: {
     against: 'સરખામણી: {{period}}',
-    up: '{{value}} થી વધારો',
-    down: '{{value}} થી ઘટાડો',
-    before: 'પહેલાં: {{value}}',
+    up: 'પહેલાં {{value}}',
+    down: 'પહેલાં {{value}}',
+    before: 'પહેલાં {{value}}',
   },
   period: {
     title: 'સમયગાળો',

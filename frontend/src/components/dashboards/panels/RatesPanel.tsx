@@ -58,6 +58,7 @@ export function MissedAndExcused({
   const openRows = useOpenRows();
   const row = (figure: 'missed' | 'excused'): ReactNode => (
     <ValueRow
+      boxed
       name={words.name(figure)}
       value={format.number(figures.counts[figure])}
       onPress={() => openRows({ ...selection, figure })}
@@ -66,7 +67,7 @@ export function MissedAndExcused({
     </ValueRow>
   );
   return (
-    <Grid min={130} gap="page" flush>
+    <Grid min={130}>
       {row('missed')}
       {row('excused')}
     </Grid>

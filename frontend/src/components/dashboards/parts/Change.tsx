@@ -11,6 +11,8 @@ interface ChangeProps {
   show: (value: number) => string;
   /** Which way is good news. Without one, neither is. */
   better?: 'up' | 'down';
+  /** For a dark tile, where red and green can't be read. */
+  ink?: string;
 }
 
 /** A figure against the period before. Two that read the same have not changed. */
@@ -19,11 +21,12 @@ export function Change({
   before,
   show,
   better,
+  ink,
 }: ChangeProps): ReactElement {
   const { t } = useTranslation();
   if (now === null || before === null || show(now) === show(before))
     return (
-      <Text variant="caption">
+      <Text variant="caption" color={ink}>
         {t('analytics.change.before', {
           value: before === null ? '–' : show(before),
         })}
@@ -32,7 +35,7 @@ export function Change({
 
   const way = now > before ? 'up' : 'down';
   const tint = way === better ? tints.done : tints.trouble;
-  const color = better ? tint.ink : colors.quiet;
+  const color = ink ?? (better ? tint.ink : colors.quiet);
   return (
     <Row gap="xs" align="flex-start">
       <Icon name={`arrow-${way}-bold`} size={17} color={color} />

@@ -7,8 +7,6 @@ interface GridProps {
   /** The narrowest that a cell may be before it takes a new line. */
   min: number;
   gap?: keyof typeof space;
-  /** No room between lines, for cells that bring their own. */
-  flush?: boolean;
   /** Takes the height that is left in its panel. */
   fill?: boolean;
   /** Each cell's share of the line. The default is equal shares. */
@@ -19,7 +17,6 @@ interface GridProps {
 export function Grid({
   min,
   gap = 'sm',
-  flush,
   fill,
   weights,
   children,
@@ -30,10 +27,7 @@ export function Grid({
       wrap
       gap={gap}
       align="stretch"
-      style={[
-        flush && { rowGap: 0 },
-        fill && { flexGrow: 1, alignContent: 'stretch' },
-      ]}
+      style={fill && { flexGrow: 1, alignContent: 'stretch' }}
     >
       {Children.toArray(children).map((child, index) => {
         const weight = weights?.[index] ?? 1;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { QuantityFigure } from '#rules/figures';
 import { amountsOf, mainMeasure, useFigureWords } from '@/hooks/useFigureWords';
 import { useOpenRows } from '@/hooks/useSelection';
+import { colors } from '@/styles/theme';
 import type { Figures, Selection } from '@/types/analytics';
 import { Change } from './Change';
 import { StatTile, type StatTileProps } from './StatTile';
@@ -15,6 +16,12 @@ export interface Compared {
 type QuantityTileProps = Compared &
   Pick<StatTileProps, 'icon' | 'tint'> & { figure: QuantityFigure };
 
+const HEADLINE = {
+  ink: colors.onAction,
+  fill: colors.drawer,
+  line: colors.drawer,
+};
+
 export function QuantityTile({
   figure,
   selection,
@@ -26,10 +33,12 @@ export function QuantityTile({
   const openRows = useOpenRows();
   const now = amountsOf(figures, figure);
   const before = amountsOf(previous, figure);
+  const isHeadline = figure === 'received';
   const measure =
     now.kg || now.bundles ? mainMeasure(now) : mainMeasure(before);
   return (
     <StatTile
+      tint={isHeadline ? HEADLINE : undefined}
       {...look}
       label={words.name(figure)}
       value={words.rounded(now[measure])}
@@ -47,6 +56,7 @@ export function QuantityTile({
         before={before[measure]}
         show={words.rounded}
         better="up"
+        ink={isHeadline ? HEADLINE.ink : undefined}
       />
     </StatTile>
   );

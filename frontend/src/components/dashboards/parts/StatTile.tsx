@@ -24,7 +24,7 @@ export interface StatTileProps {
 }
 
 /** Longer figures, such as 12,34,567, take the next size down. */
-const LARGE_FIGURE_LENGTH = 6;
+const LARGE_FIGURE_LENGTH = 8;
 
 export function StatTile({
   label,
@@ -46,8 +46,8 @@ export function StatTile({
         tint && { backgroundColor: tint.fill, borderColor: tint.line },
       ]}
     >
-      <Row gap="xs">
-        {icon && <Icon name={icon} size={20} color={tint?.ink} />}
+      <Row gap="xs" align="flex-start">
+        {icon && <Icon name={icon} size={18} color={tint?.ink} />}
         <Text variant="caption" bold color={tint?.ink}>
           {label}
         </Text>

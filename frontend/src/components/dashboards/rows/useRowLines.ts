@@ -33,7 +33,18 @@ export function useRowLines({
       return {
         name: format.name(row.shed),
         when: format.day(row.scheduledDate, { year: true }),
-        about: `${format.name(row.fodder)} · ${row.vendorName}`,
+        about: [
+          format.name(row.fodder),
+          row.vendorName,
+          // A count's rows show their order, so what came goes beside it.
+          !isQuantity(figure) &&
+            row.receivedQuantity !== null &&
+            t('deliveries.receivedAmount', {
+              quantity: format.quantity(row.receivedQuantity, row.unit),
+            }),
+        ]
+          .filter(Boolean)
+          .join(' · '),
         value: lists.share(row, figure),
         notes: [
           ...(isShared

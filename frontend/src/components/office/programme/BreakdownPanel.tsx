@@ -79,7 +79,7 @@ function useColumns(
   });
 
   const quantity = (figure: 'received' | 'verified'): Column<BreakdownRow> =>
-    column(words.name(figure), 135, (row) => {
+    column(words.name(figure), 130, (row) => {
       const amounts = amountsOf(row, figure);
       const measure = mainMeasure(amounts);
       return {
@@ -93,11 +93,15 @@ function useColumns(
     });
 
   const rate = (name: keyof typeof RATES): Column<BreakdownRow> =>
-    column(words.name(`${name}Rate`), 115, ({ rates }) => ({
-      figure: RATES[name][0],
-      value: formatRate(rates[name].rate),
-      detail: words.outOf(rates[name].count, rates[name].of),
-    }));
+    column(
+      words.name(`${name}Rate`),
+      name === 'flag' ? 110 : 145,
+      ({ rates }) => ({
+        figure: RATES[name][0],
+        value: formatRate(rates[name].rate),
+        detail: words.outOf(rates[name].count, rates[name].of),
+      }),
+    );
 
   return [
     {
@@ -109,7 +113,7 @@ function useColumns(
     quantity('received'),
     quantity('verified'),
     rate('onTimeInFull'),
-    column(words.name('fillRate'), 150, (row) => {
+    column(words.name('fillRate'), 160, (row) => {
       const measure = mainMeasure(amountsOf(row, 'dueOrdered'));
       const { fillRate, filled, dueOrdered } = row[measure];
       return {
@@ -119,7 +123,7 @@ function useColumns(
         detail: words.outOf(filled, dueOrdered),
       };
     }),
-    column(words.name('missed'), 85, ({ counts }) => ({
+    column(words.name('missed'), 90, ({ counts }) => ({
       figure: 'missed',
       value: format.number(counts.missed),
     })),
@@ -176,15 +180,17 @@ export function BreakdownPanel(props: BreakdownPanelProps): ReactElement {
             onChange={setBy}
           />
         </Stack>
-        <Segmented
-          label={t('programme.tables.order')}
-          options={ORDERS.map((value) => ({
-            value,
-            label: t(`programme.tables.${value}`),
-          }))}
-          value={order}
-          onChange={setOrder}
-        />
+        <Stack style={styles.order}>
+          <Segmented
+            label={t('programme.tables.order')}
+            options={ORDERS.map((value) => ({
+              value,
+              label: t(`programme.tables.${value}`),
+            }))}
+            value={order}
+            onChange={setOrder}
+          />
+        </Stack>
       </Row>
       <Table key={by} {...props} by={by} order={order} />
       {(by === 'village' || by === 'district') && (
@@ -195,6 +201,7 @@ export function BreakdownPanel(props: BreakdownPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  order: { flexBasis: 270, flexShrink: 1 },
   shrink: { flexShrink: 1 },
   cell: {
     alignSelf: 'stretch',

@@ -15,7 +15,7 @@ import { AsOf } from '@/components/dashboards/parts/AsOf';
 import { Grid } from '@/components/dashboards/parts/Grid';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { useExports } from '@/hooks/useExports';
@@ -65,10 +65,11 @@ function Panels({
       </Grid>
       <BreakdownPanel selection={selection} onFilter={onFilter} />
       <Grid min={420} gap="between">
-        <Stack grow gap="between">
-          <TurnaroundPanel {...figures} />
-          <PerAnimalPanel {...figures} />
-        </Stack>
+        <TurnaroundPanel {...figures} />
+        <PerAnimalPanel {...figures} />
+      </Grid>
+      <Grid min={420} gap="between">
+        <ReceivedByPanel by="village" selection={selection} />{' '}
         <ReconciliationPanel {...figures} />
       </Grid>
       <WarningsPanel {...figures} />

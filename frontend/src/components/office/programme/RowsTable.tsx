@@ -6,7 +6,7 @@ import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { type AnyRow, isQuantity } from '@/hooks/useRows';
-import { tints } from '@/styles/theme';
+import { space, tints } from '@/styles/theme';
 import type { Drill, Selection } from '@/types/analytics';
 import { type Column, DataTable } from '../DataTable';
 
@@ -45,7 +45,7 @@ export function RowsTable({ rows, ...list }: RowsTableProps): ReactElement {
     !isPlaces && {
       key: 'about',
       title: t('programme.rows.about'),
-      width: 200,
+      width: 260,
       cell: (row) => lineOf(row).about,
     },
     !isPlaces && {
@@ -53,7 +53,7 @@ export function RowsTable({ rows, ...list }: RowsTableProps): ReactElement {
       title: t('programme.rows.status'),
       width: 240,
       cell: (row) => (
-        <Stack gap="xs">
+        <Stack gap="xs" style={{ paddingVertical: space.xs }}>
           <RowBadges row={row} />
           {lineOf(row).notes.map((note) => (
             <Text key={note} variant="caption" color={tints.waiting.ink}>
