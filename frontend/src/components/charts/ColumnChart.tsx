@@ -27,7 +27,9 @@ interface ColumnChartProps {
 }
 
 const MAX_BAR_WIDTH = 44;
-const TICK_LETTER_WIDTH = 9;
+const TICK_LETTER_WIDTH = 10;
+/** Gujarati vowel signs and joins, which take little or no width. */
+const MARKS = /[\u0abc-\u0acd]/g;
 const AXIS_LINE_HEIGHT = 18;
 const ROUND_TOPS = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8, 10];
 
@@ -72,7 +74,8 @@ export function ColumnChart({
   const levels = [top, top / 2, 0];
   const slot = width / columns.length;
   const tickWidth =
-    TICK_LETTER_WIDTH * Math.max(...columns.map(({ tick }) => tick.length));
+    TICK_LETTER_WIDTH *
+    Math.max(...columns.map(({ tick }) => tick.replace(MARKS, '').length));
   const tickEvery = Math.ceil(tickWidth / slot);
 
   return (

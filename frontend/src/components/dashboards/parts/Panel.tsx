@@ -18,9 +18,15 @@ import { colors, sizes, space, tints } from '@/styles/theme';
 const ExplainingContext = createContext(false);
 
 /** A figure's one sentence. It shows while its panel's info button is on. */
-export function Explanation({ text }: { text?: string }): ReactElement | null {
+export function Explanation({
+  text,
+  color = tints.moving.ink,
+}: {
+  text?: string;
+  color?: string;
+}): ReactElement | null {
   return use(ExplainingContext) && text ? (
-    <Text variant="caption" color={tints.moving.ink}>
+    <Text variant="caption" color={color}>
       {text}
     </Text>
   ) : null;

@@ -69,7 +69,7 @@ export function StatTile({
         </Text>
       ) : null}
       {children}
-      <Explanation text={explanation} />
+      <Explanation text={explanation} color={tint?.ink} />
     </Touchable>
   );
 }

@@ -35,7 +35,6 @@ export function RecordPanel({
         <CountRate rate="onTime" {...compared} />
         <FillRate {...compared} />
       </Grid>
-      <MissedAndExcused {...compared} />
       {recent.counts.due > 0 && (
         <ColumnChart
           height={110}
@@ -59,6 +58,7 @@ export function RecordPanel({
           })}
         />
       )}
+      <MissedAndExcused {...compared} />
     </Panel>
   );
 }

@@ -72,7 +72,11 @@ function useColumns(
           style={styles.cell}
         >
           <Text bold>{value}</Text>
-          {detail ? <Text variant="caption">{detail}</Text> : null}
+          {detail ? (
+            <Text variant="caption" style={styles.right}>
+              {detail}
+            </Text>
+          ) : null}
         </Touchable>
       );
     },
@@ -107,13 +111,13 @@ function useColumns(
     {
       key: 'name',
       title: t(`analytics.dimension.${by}`),
-      width: 170,
+      width: 150,
       cell: (row) => format.name(row),
     },
     quantity('received'),
     quantity('verified'),
     rate('onTimeInFull'),
-    column(words.name('fillRate'), 160, (row) => {
+    column(words.name('fillRate'), 180, (row) => {
       const measure = mainMeasure(amountsOf(row, 'dueOrdered'));
       const { fillRate, filled, dueOrdered } = row[measure];
       return {
@@ -202,6 +206,7 @@ export function BreakdownPanel(props: BreakdownPanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   order: { flexBasis: 270, flexShrink: 1 },
+  right: { textAlign: 'right' },
   shrink: { flexShrink: 1 },
   cell: {
     alignSelf: 'stretch',

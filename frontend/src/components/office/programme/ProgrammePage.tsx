@@ -69,7 +69,7 @@ function Panels({
         <PerAnimalPanel {...figures} />
       </Grid>
       <Grid min={420} gap="between">
-        <ReceivedByPanel by="village" selection={selection} />{' '}
+        <ReceivedByPanel by="village" selection={selection} />
         <ReconciliationPanel {...figures} />
       </Grid>
       <WarningsPanel {...figures} />

@@ -34,7 +34,7 @@ export function RowsTable({ rows, ...list }: RowsTableProps): ReactElement {
     {
       key: 'name',
       title: t('programme.rows.name'),
-      width: 200,
+      width: 180,
       cell: (row) => lineOf(row).name,
     },
     {
@@ -45,7 +45,7 @@ export function RowsTable({ rows, ...list }: RowsTableProps): ReactElement {
     !isPlaces && {
       key: 'about',
       title: t('programme.rows.about'),
-      width: 260,
+      width: 230,
       cell: (row) => lineOf(row).about,
     },
     !isPlaces && {
