@@ -44,14 +44,12 @@ const EXCEPTIONS: CountFigure[] = [
 const DEFINED: FigureName[] = [
   'received',
   'verified',
-  'arrived',
   'due',
   'missed',
   'excused',
   'onTime',
   'onTimeInFullRate',
   'fillRate',
-  'varianceRate',
   'flagRate',
   'approvalRate',
   'reach',
@@ -213,7 +211,7 @@ function drawReconciliation(sheet: Sheet, { language, summary }: Report): void {
 function drawDefinitions(sheet: Sheet, { language }: Report): void {
   const words = REPORT_WORDS[language];
   const nameWidth = 125;
-  sheet.section(words.definitions, 80, words.periodRule);
+  sheet.section(words.definitions, DEFINED.length * 19, words.periodRule);
   for (const figure of DEFINED) {
     const explanation = figureExplanation(figure, language);
     const height =
