@@ -5,7 +5,7 @@ import type { Language, Unit } from './enums';
 
 const words = (list: string): string[] => list.split(' ');
 
-export const MONTH_NAMES: Record<Language, string[]> = {
+const MONTH_NAMES: Record<Language, string[]> = {
   en: words(
     'January February March April May June July August September October November December',
   ),
@@ -20,7 +20,7 @@ export const SHORT_MONTH_NAMES: Record<Language, string[]> = {
 };
 
 /** From Sunday. */
-export const WEEKDAY_NAMES: Record<Language, string[]> = {
+const WEEKDAY_NAMES: Record<Language, string[]> = {
   en: words('Sunday Monday Tuesday Wednesday Thursday Friday Saturday'),
   gu: words('રવિવાર સોમવાર મંગળવાર બુધવાર ગુરુવાર શુક્રવાર શનિવાર'),
 };
@@ -37,6 +37,7 @@ export const UNIT_NAMES: Record<Language, Record<Unit, string>> = {
 
 /** Digits 0-9, grouped the Indian way: 1,00,000.5 */
 export function formatNumber(value: number, maxDecimals = 3): string {
+  if (Number.isInteger(value) && Math.abs(value) < 1000) return String(value);
   const rounded = Number(value.toFixed(maxDecimals));
   return String(rounded).replace(/\d+/, (whole) =>
     whole.replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,'),

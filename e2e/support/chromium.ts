@@ -10,7 +10,7 @@ const NAMES = [
 ];
 
 /** CHROMIUM_PATH, a browser on PATH, or Playwright's own. */
-export function findChromium() {
+function findChromium() {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)));

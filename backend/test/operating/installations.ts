@@ -7,7 +7,7 @@ afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
 });
 
-export const afterThisTest = (cleanUp) => cleanUps.push(cleanUp);
+const afterThisTest = (cleanUp) => cleanUps.push(cleanUp);
 
 /** The settings of an empty installation, removed after the test. */
 export async function newInstallation(more = {}) {

@@ -22,10 +22,10 @@ export function useFodderToRequest(): ApiQuery<FodderType[]> {
   return useWholeList(path, undefined, STEADY);
 }
 
-/** The deliveries still to arrive, with their codes. */
+/** The deliveries still to arrive, with their codes. A change to them comes with a notification, which reloads them. */
 export function useOpenDeliveries(): ApiQuery<Delivery[]> {
   const path = useOwnShedId() ? '/deliveries' : null;
-  return useWholeList(path, { view: 'open' });
+  return useWholeList(path, { view: 'open' }, STEADY);
 }
 
 /** The pending and the approved. */

@@ -1,5 +1,6 @@
 import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { PAGE_SIZE } from '@/constants/api';
 import { api, type Params, withQuery } from '@/services/api/client';
 import type { ApiError } from '@/services/api/errors';
 import { queryClient } from '@/services/cache/queries';
@@ -35,7 +36,11 @@ export function usePagedQuery<Item>(
     {
       ...useLiveQueryOptions(name, options),
       queryFn: ({ pageParam: cursor }) =>
-        api.get<Page<Item>>(path ?? '', { ...params, cursor }),
+        api.get<Page<Item>>(path ?? '', {
+          ...params,
+          limit: params?.limit ?? PAGE_SIZE,
+          cursor,
+        }),
       initialPageParam: null,
       getNextPageParam: (page) => page.nextCursor,
     },

@@ -15,7 +15,7 @@ import { useRequests } from './useRequests';
 export function usePrefetchCodes(): void {
   useOpenDeliveries();
   useOpenRequests();
-  useRequests(useOwnShedId() ? {} : null);
+  useRequests(useOwnShedId() ? {} : null, { poll: false });
   useFodderToRequest();
   useOwnShed();
 }

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '#rules/enums';
 import { multiplyQuantity } from '#rules/quantities';
 import type { RequestFields } from '#rules/requests';
 import { deliveryDates, type Schedule } from '#rules/schedule';
 import { useFormat } from './useFormat';
 
+const COMMON_REASONS = (
+  ['stock', 'quantity', 'repeated', 'vendor', 'passed'] as const
+).map((name) => `requests.decide.reasons.${name}` as const);
+
 interface RequestWords {
+  commonReasons: string[];
+  /** A common reason in the reader's language, whichever it was given in. Any other as typed. */
+  reason: (text: string) => string;
   /** "Weekly", or a custom schedule's weekdays. */
   frequency: (schedule: Schedule) => string;
   /** "2 Mar to 8 Mar" */
@@ -17,6 +25,13 @@ export function useRequestWords(): RequestWords {
   const { t } = useTranslation();
   const format = useFormat();
   return {
+    commonReasons: COMMON_REASONS.map((key) => t(key)),
+    reason: (text) => {
+      const common = COMMON_REASONS.find((key) =>
+        LANGUAGES.some((lng) => t(key, { lng }) === text),
+      );
+      return common ? t(common) : text;
+    },
     frequency: ({ frequency, customDays = [] }) =>
       frequency === 'custom'
         ? t('requests.everyWeekday', {

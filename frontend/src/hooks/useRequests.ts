@@ -3,7 +3,7 @@ import type { RequestFields } from '#rules/requests';
 import { api } from '@/services/api/client';
 import type { FodderRequest, RequestDetail, Schema } from '@/types/api';
 import { type ApiAction, useApiAction } from './useApiAction';
-import type { ApiQuery } from './useApiQuery';
+import type { ApiQuery, QueryOptions } from './useApiQuery';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useRecord } from './useRecord';
 
@@ -21,8 +21,9 @@ type RequestFilters = {
 /** Null filters wait. */
 export function useRequests(
   filters: RequestFilters | null,
+  options?: QueryOptions,
 ): PagedQuery<FodderRequest> {
-  return usePagedQuery(filters && '/requests', filters ?? undefined);
+  return usePagedQuery(filters && '/requests', filters ?? undefined, options);
 }
 
 export function useRequest(id: string | undefined): ApiQuery<ShownRequest> {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EventType } from '#rules/enums';
 import { useFormat } from '@/hooks/useFormat';
+import { useRequestWords } from '@/hooks/useRequestWords';
 import type { Tone } from '@/styles/theme';
 import type { Schema } from '@/types/api';
 import { Card } from '../ui/Card';
@@ -42,6 +43,7 @@ export function EventTimeline({
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const words = useRequestWords();
   if (events.length === 0) return null;
 
   function toStep(event: Event): TimelineStep {
@@ -59,7 +61,7 @@ export function EventTimeline({
       typeof detail?.vendorName === 'string' &&
         t('deliveries.timeline.vendor', { name: detail.vendorName }),
       reason && t(`status.cancelReason.${reason}`),
-      event.comment,
+      event.comment && words.reason(event.comment),
     ];
     return {
       key: event.id,

@@ -4,12 +4,11 @@ import { LIMITS } from '#rules/limits';
 import { reasonProblem } from '#rules/requests';
 import { useDecideRequest } from '@/hooks/useRequests';
 import type { FodderRequest } from '@/types/api';
+import { useRequestWords } from '@/hooks/useRequestWords';
 import { NeedsConnection } from '../deliveries/NeedsConnection';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Confirm } from '../ui/Confirm';
 import { TextField } from '../ui/TextField';
-
-const REASONS = ['stock', 'quantity', 'repeated', 'vendor', 'passed'] as const;
 
 interface RejectDialogProps {
   seen: FodderRequest;
@@ -26,6 +25,7 @@ export function RejectDialog({
   onClose,
 }: RejectDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { commonReasons } = useRequestWords();
   const decide = useDecideRequest();
   const [wasTried, setWasTried] = useState(false);
   const problem = reasonProblem(reason);
@@ -52,9 +52,7 @@ export function RejectDialog({
       <ChipGroup
         hideLabel
         label={t('requests.decide.commonReasons')}
-        options={REASONS.map((key) => t(`requests.decide.reasons.${key}`)).map(
-          (label) => ({ value: label, label }),
-        )}
+        options={commonReasons.map((label) => ({ value: label, label }))}
         value={reason}
         onChange={onReasonChange}
       />

@@ -39,7 +39,7 @@ export function RequestCard({
       />
       {rejectReason ? (
         <Text numberOfLines={2} color={tints.trouble.ink}>
-          {rejectReason}
+          {words.reason(rejectReason)}
         </Text>
       ) : null}
     </Card>

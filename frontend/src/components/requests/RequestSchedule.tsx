@@ -25,15 +25,11 @@ function nearest(deliveries: Delivery[], today: Day): Delivery[] {
   return deliveries.slice(0, end).slice(-FIRST_SHOWN);
 }
 
-interface RequestScheduleProps {
-  request: FodderRequest;
-  onOpenDelivery?: (id: string) => void;
-}
-
 export function RequestSchedule({
   request,
-  onOpenDelivery,
-}: RequestScheduleProps): ReactElement {
+}: {
+  request: FodderRequest;
+}): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const schedule = useRequestSchedule(request.id);
@@ -51,14 +47,7 @@ export function RequestSchedule({
             )}
             {(showsAll ? deliveries : nearest(deliveries, today)).map(
               (delivery) => (
-                <DeliveryCard
-                  key={delivery.id}
-                  hideShed
-                  delivery={delivery}
-                  onPress={
-                    onOpenDelivery && (() => onOpenDelivery(delivery.id))
-                  }
-                >
+                <DeliveryCard key={delivery.id} hideShed delivery={delivery}>
                   <ShedCode code={delivery.code} />
                 </DeliveryCard>
               ),

@@ -40,7 +40,7 @@ export function RequestSummary({
         <Notice
           kind="trouble"
           title={t('requests.detail.rejectReason')}
-          message={rejectReason}
+          message={words.reason(rejectReason)}
         />
       ) : null}
       <Text variant="section">{words.total(request)}</Text>
