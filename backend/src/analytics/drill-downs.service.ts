@@ -43,7 +43,7 @@ import { decisionTenths, reviewTenths } from './turnaround';
 interface ShareRow {
   id: string;
   milli: number;
-  portion: number;
+  fraction: number;
   tenths: number | null;
 }
 
@@ -102,14 +102,14 @@ export class DrillDowns {
     const isSplit = hasPlaceFilter(scope);
     const rows = await this.db.rows<ShareRow>(sql`
       SELECT d.id, ${amount} * ${UNIT_FACTOR} AS milli, ${reviewTenths(this.db.engine)} AS tenths,
-        ${isSplit ? sql`COALESCE(p.portion, 0)` : sql`1`} AS portion
+        ${isSplit ? sql`COALESCE(p.fraction, 0)` : sql`1`} AS fraction
       FROM Delivery d ${isSplit ? sql`LEFT JOIN ${portions(scope)} p ON p.setId = d.villageSetId` : empty}
       WHERE d.id IN (${join(items.map((item) => item.id))})`);
     const shares = new Map(rows.map((row) => [row.id, row]));
     return {
       nextCursor,
       items: items.map((item) => {
-        const { milli, portion, tenths } = found(shares.get(item.id));
+        const { milli, fraction: portion, tenths } = found(shares.get(item.id));
         return {
           ...item,
           share: shareFromMilli(milli * portion),

@@ -68,7 +68,7 @@ export class Places {
       scope,
       sql`
         SELECT COUNT(*) AS sheds, COALESCE(SUM(latest.cattleCount), 0) AS cattle,
-          COALESCE(SUM(latest.cattleCount ${isSplit ? sql`* p.portion` : empty}), 0) AS cattleShare,
+          COALESCE(SUM(latest.cattleCount ${isSplit ? sql`* p.fraction` : empty}), 0) AS cattleShare,
           (SELECT COUNT(*) FROM (${reachedVillages(scope)}) reached) AS villages
         FROM ${reachedSheds(scope)}
         ${isSplit ? sql`LEFT JOIN ${portions(scope)} p ON p.setId = latest.villageSetId` : empty}`,

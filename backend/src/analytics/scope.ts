@@ -67,10 +67,10 @@ export function villagesIn({ villageId, district }: Scope): Sql {
 
 const MEMBERS = sql`VillageSetMember m JOIN Village v ON v.id = m.villageId`;
 
-/** A table of each village set's `portion` within the filters, and within each `place` if one is named. */
+/** A table of each village set's `fraction` within the filters, and within each `place` if one is named. */
 export function portions(scope: Scope, place?: Sql): Sql {
   return sql`(
-    SELECT m.setId, ${place ? sql`${place} AS place,` : empty} COUNT(*) * 1e0 / MAX(vs.size) AS portion
+    SELECT m.setId, ${place ? sql`${place} AS place,` : empty} COUNT(*) * 1e0 / MAX(vs.size) AS fraction
     FROM ${MEMBERS} JOIN VillageSet vs ON vs.id = m.setId
     WHERE ${villagesIn(scope)} GROUP BY m.setId ${place ? sql`, ${place}` : empty})`;
 }

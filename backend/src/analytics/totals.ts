@@ -97,7 +97,7 @@ export function totalsQuery(scope: Scope, by?: Dimension): Sql {
     Object.entries(quantityTerms(facts, amounts)).map(
       ([name, { where, amount }]) => sql`
         SUM(CASE WHEN ${measure === 'kg' ? sql`NOT` : empty} ${IN_BUNDLES} AND ${where}
-          THEN ${amount} * ${UNIT_FACTOR} * ${isSplit ? sql`p.portion` : sql`1e0`} END) AS ${raw(`${measure}_${name}`)}`,
+          THEN ${amount} * ${UNIT_FACTOR} * ${isSplit ? sql`p.fraction` : sql`1e0`} END) AS ${raw(`${measure}_${name}`)}`,
     ),
   );
   const id = place ? sql`p.place` : sql`d.id`;

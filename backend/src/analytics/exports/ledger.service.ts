@@ -38,7 +38,7 @@ const indiaTime = (instant: EpochMs): string =>
   indiaClock(new Date(instant)).toISOString().slice(0, 19).replace('T', ' ');
 
 function columnsOf(scope: Scope): Column[] {
-  const portion = hasPlaceFilter(scope) ? sql`p.portion` : sql`1`;
+  const portion = hasPlaceFilter(scope) ? sql`p.fraction` : sql`1`;
   const { where, amount } = quantityTerms(
     factsOn(scope.today),
     AMOUNTS,
