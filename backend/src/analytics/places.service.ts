@@ -24,33 +24,40 @@ export interface Reach extends ReachDto {
 const served = (scope: Scope): Sql =>
   sql`${deliveriesIn(scope)} AND ${servedOn(scope.today)}`;
 
-/**
- * The `id` of each shed or village set that may have been served. The whole
- * programme's are quicker to try one by one than to find among its deliveries.
- */
-function candidates(scope: Scope, table: Sql, column: Sql): Sql {
-  const { caller, shedId, supervisorId, vendorId } = scope;
-  return caller.role !== 'admin' || shedId || supervisorId || vendorId
-    ? sql`(SELECT DISTINCT ${column} AS id FROM Delivery d WHERE ${deliveriesIn(scope)})`
-    : table;
+/** Its sheds and village sets are quicker to try one by one than to find among its deliveries. */
+function isWholeProgramme({
+  caller,
+  shedId,
+  supervisorId,
+  vendorId,
+}: Scope): boolean {
+  return caller.role === 'admin' && !shedId && !supervisorId && !vendorId;
 }
 
 /** Each shed's latest served delivery, as `latest`. */
 function reachedSheds(scope: Scope): Sql {
-  return sql`${candidates(scope, sql`Shed`, sql`d.shedId`)} c
+  const candidates = isWholeProgramme(scope)
+    ? sql`Shed`
+    : sql`(SELECT d.shedId AS id FROM Delivery d WHERE ${deliveriesIn(scope)} GROUP BY d.shedId)`;
+  return sql`${candidates} c
     JOIN Delivery latest ON latest.id = (
       SELECT d.id FROM Delivery d WHERE d.shedId = c.id AND ${served(scope)}
       ORDER BY d.scheduledDate DESC, d.id DESC LIMIT 1)`;
 }
 
 function reachedVillages(scope: Scope): Sql {
-  return sql`
-    SELECT v.id, v.name, v.nameGu, NULL AS cattleCount, MAX(t.lastServed) AS lastServed
-    FROM (
+  const sets = isWholeProgramme(scope)
+    ? sql`
       SELECT c.id, (
         SELECT d.scheduledDate FROM Delivery d WHERE d.villageSetId = c.id AND ${served(scope)}
         ORDER BY d.scheduledDate DESC LIMIT 1) AS lastServed
-      FROM ${candidates(scope, sql`VillageSet`, sql`d.villageSetId`)} c) t
+      FROM VillageSet c`
+    : sql`
+      SELECT d.villageSetId AS id, MAX(d.scheduledDate) AS lastServed
+      FROM Delivery d WHERE ${served(scope)} GROUP BY d.villageSetId`;
+  return sql`
+    SELECT v.id, v.name, v.nameGu, NULL AS cattleCount, MAX(t.lastServed) AS lastServed
+    FROM (${sets}) t
     JOIN VillageSetMember m ON m.setId = t.id JOIN Village v ON v.id = m.villageId
     WHERE ${villagesIn(scope)}
     GROUP BY v.id, v.name, v.nameGu HAVING MAX(t.lastServed) IS NOT NULL`;
