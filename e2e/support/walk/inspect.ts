@@ -45,7 +45,9 @@ function readScreen() {
 /** What is wrong with the screen in front. `allowed` is English that belongs there. */
 export async function problemsOn(page, allowed?: RegExp): Promise<string[]> {
   const { words, tooWide } = await page.evaluate(readScreen);
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes as long as a scan, and the app stays on one page.
+  const axeSource = (await page.evaluate("'axe' in window")) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
