@@ -10,14 +10,14 @@ import { useSession } from './useSession';
 const PATH = '/analytics/dashboard';
 const SLOW_POLL_MS = 60_000;
 
-/** A shed watches its delivery come. The other dashboards are larger, and poll less. */
+/** Others' changes reach a shed or a vendor as notifications, which reload it. A supervisor is not told of every step. */
 export function useDashboard(isWanted = true): ApiQuery<Dashboard> {
-  const isShed = useSession().user?.role === 'cowshed';
+  const isSupervisor = useSession().user?.role === 'supervisor';
   return toApiQuery(
     useQuery<Dashboard, ApiError>(
       {
         ...useLiveQueryOptions(isWanted ? PATH : null, {}),
-        refetchInterval: isShed ? POLL_INTERVAL_MS : SLOW_POLL_MS,
+        refetchInterval: isSupervisor ? POLL_INTERVAL_MS : SLOW_POLL_MS,
         queryFn: () => api.get<Dashboard>(PATH),
       },
       queryClient,

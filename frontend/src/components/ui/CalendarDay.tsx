@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '#rules/days';
 import { useFormat } from '@/hooks/useFormat';
 import { colors, radius, sizes, tints, type Tone } from '@/styles/theme';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +17,8 @@ export interface DayMark {
   label: string;
   /** Without one, the day is filled red. */
   tone?: Tone;
+  /** So that the tone is never all that tells two marks apart. */
+  icon?: IconName;
 }
 
 export interface CalendarDays {
@@ -75,6 +78,11 @@ export function CalendarDay({
       >
         {date.day}
       </Text>
+      {mark?.icon && (
+        <View style={styles.icon}>
+          <Icon name={mark.icon} size={14} color={tint?.ink} />
+        </View>
+      )}
     </View>
   );
 
@@ -118,6 +126,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+  },
+  icon: {
+    position: 'absolute',
+    right: -3,
+    bottom: -4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
   },
   today: { borderWidth: 1, borderColor: colors.action },
 });

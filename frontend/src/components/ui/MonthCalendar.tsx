@@ -43,6 +43,9 @@ export function MonthCalendar({
   );
   const [anchor, setAnchor] = useState<Day>();
   const nextMonth = firstOfMonth(addDays(month, 31));
+  const isFirst = days.minDay !== undefined && month <= days.minDay;
+  const isLast = days.maxDay !== undefined && nextMonth > days.maxDay;
+  const hasArrows = !isFirst || !isLast;
 
   function pickRange(day: Day): void {
     const stretches = anchor !== undefined && day >= anchor;
@@ -53,21 +56,25 @@ export function MonthCalendar({
   return (
     <Stack gap="sm">
       <Row spread>
-        <IconButton
-          icon="chevron-left"
-          label={t('common.calendar.previous')}
-          disabled={days.minDay !== undefined && month <= days.minDay}
-          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
-        />
+        {hasArrows && (
+          <IconButton
+            icon="chevron-left"
+            label={t('common.calendar.previous')}
+            disabled={isFirst}
+            onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+          />
+        )}
         <Text bold center aria-live="polite">
           {format.month(month)}
         </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('common.calendar.next')}
-          disabled={days.maxDay !== undefined && nextMonth > days.maxDay}
-          onPress={() => setMonth(nextMonth)}
-        />
+        {hasArrows && (
+          <IconButton
+            icon="chevron-right"
+            label={t('common.calendar.next')}
+            disabled={isLast}
+            onPress={() => setMonth(nextMonth)}
+          />
+        )}
       </Row>
       <Stack gap="xs" style={styles.grid}>
         <Row aria-hidden style={styles.weekdays}>

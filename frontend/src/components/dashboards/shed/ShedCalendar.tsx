@@ -34,6 +34,7 @@ export function ShedCalendar({ month, days }: ShedCalendarProps): ReactElement {
     const kinds = KINDS.filter(({ kind }) => day[kind] > 0);
     return {
       tone: kinds[0]?.tone,
+      icon: kinds[0]?.icon,
       label: kinds
         .map(({ kind }) => `${t(`analytics.shed.${kind}`)} ${day[kind]}`)
         .join(', '),
