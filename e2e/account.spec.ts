@@ -1,8 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
+import { button, tab } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const codeField = (page) => page.getByLabel('Code from the SMS');
 
 async function askForCode(page, phone) {

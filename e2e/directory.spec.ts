@@ -1,5 +1,6 @@
+import { button, radio } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button, radio, text } from './support/requests';
+import { text } from './support/requests';
 
 test("the shed's profile shows its facts and what it received", async ({
   openApp,

@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { DIAGNOSTICS, send } from '../backend/test/feedback-support';
 import { ok } from '../backend/test/support/actor';
 import { picture } from '../backend/test/support/programme';
-import { button, field, radio, showing } from './feedback-support';
+import { button, radio, field, shown } from './support/controls';
 import { DESKTOP, expect, test } from './support/fixtures';
 
 const AWKWARD = `=1+1 <img src=x onerror=alert(1)> "ગાય" 'x' {{a}} $t(common.back) 🐄`;
@@ -27,7 +27,7 @@ test('a reply from the desk reaches the sender, who reopens the report; a note d
   await field(desk, 'Search').fill(report.reference);
   await expect(desk.getByRole('row')).toHaveCount(2);
   await desk.getByRole('button', { name: report.reference }).click();
-  await expect(showing(desk, 'Redmi 9A')).toBeVisible();
+  await expect(shown(desk, 'Redmi 9A')).toBeVisible();
   await expect(
     desk.getByRole('img', { name: 'Screenshot' }).first(),
   ).toBeVisible();
@@ -39,22 +39,22 @@ test('a reply from the desk reaches the sender, who reopens the report; a note d
   await radio(desk, 'Reply').click();
   await button(desk, 'Fixed').click();
   await button(desk, 'Send reply').click();
-  await expect(showing(desk, 'Answered')).toBeVisible();
+  await expect(shown(desk, 'Answered')).toBeVisible();
 
   const phone = await openApp(team.vendor, '/feedback');
-  await showing(phone, 'New reply').click();
+  await shown(phone, 'New reply').click();
   await expect(phone.getByText('આ હવે સુધારી દીધું છે')).toBeVisible();
   await expect(phone.getByText('Third time')).toHaveCount(0);
   await field(phone, 'Write back').fill('Still black');
   await button(phone, 'Send').click();
-  await expect(showing(phone, 'Open')).toBeVisible();
-  await expect(showing(phone, 'Still black')).toHaveCount(1);
+  await expect(shown(phone, 'Open')).toBeVisible();
+  await expect(shown(phone, 'Still black')).toHaveCount(1);
   await button(phone, 'Back').click();
-  await expect(showing(phone, 'New reply')).toBeHidden();
+  await expect(shown(phone, 'New reply')).toBeHidden();
 
   await desk.reload();
-  await expect(showing(desk, 'Still black')).toBeVisible();
-  await expect(showing(desk, 'Open')).toBeVisible();
+  await expect(shown(desk, 'Still black')).toBeVisible();
+  await expect(shown(desk, 'Open')).toBeVisible();
 });
 
 test('markup, quotes, emoji and a leading = stay text in the app, the desk and the export', async ({
@@ -67,11 +67,11 @@ test('markup, quotes, emoji and a leading = stay text in the app, the desk and t
   await field(phone, 'Subject').fill('Odd text');
   await field(phone, 'Message').fill(AWKWARD);
   await button(phone, 'Send').click();
-  await expect(showing(phone, 'Sent')).toBeVisible();
+  await expect(shown(phone, 'Sent')).toBeVisible();
   await button(phone, 'Done').click();
-  await showing(phone, 'Odd text').click();
+  await shown(phone, 'Odd text').click();
   await expect(field(phone, 'Write back')).toBeVisible();
-  await expect(showing(phone, AWKWARD)).toBeVisible();
+  await expect(shown(phone, AWKWARD)).toBeVisible();
 
   const desk = await openApp(await server.admin(), '/office/desk', {
     viewport: DESKTOP,
@@ -84,8 +84,8 @@ test('markup, quotes, emoji and a leading = stay text in the app, the desk and t
   expect(parse(file, { bom: true, columns: true })).toMatchObject([
     { Message: `'${AWKWARD}` },
   ]);
-  await showing(desk, 'Odd text').click();
-  await expect(showing(desk, AWKWARD)).toBeVisible();
+  await shown(desk, 'Odd text').click();
+  await expect(shown(desk, AWKWARD)).toBeVisible();
 });
 
 test('the desk assigns, marks a duplicate and closes', async ({
@@ -102,12 +102,12 @@ test('the desk assigns, marks a duplicate and closes', async ({
   await desk.getByLabel('Assigned to').selectOption(admin.id);
   await button(desk, 'Mark as a duplicate').click();
   await desk.getByRole('button', { name: original.reference }).click();
-  await showing(desk, `Duplicate of ${original.reference}`).click();
+  await shown(desk, `Duplicate of ${original.reference}`).click();
   await expect(
     desk.getByText('also goes to the sender of 1 duplicate'),
   ).toBeVisible();
   await button(desk, 'Close this report').click();
-  await expect(showing(desk, 'Closed')).toBeVisible();
+  await expect(shown(desk, 'Closed')).toBeVisible();
   expect(await ok(admin.get(`/feedback/${duplicate.id}`))).toMatchObject({
     status: 'closed',
     assigneeId: admin.id,

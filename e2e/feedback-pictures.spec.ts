@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { LIMITS } from '#rules/limits';
 import { ok } from '../backend/test/support/actor';
-import { button, field, radio, showing } from './feedback-support';
+import { button, radio, field, shown } from './support/controls';
 import { expect, PHONE, test } from './support/fixtures';
 
 const WHITE_PICTURE = {
@@ -99,7 +99,7 @@ test('what is blacked out never leaves the phone, and neither does metadata', as
     (call) => call.url().endsWith('/photos') && uploads.push(call),
   );
   await button(page, 'Send').click();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
   expect(uploads).toHaveLength(1);
 
   const stored = await storedScreenshot(team.keeper);
@@ -137,13 +137,13 @@ test('a delivery code that is on the screen is black in its picture', async ({
     viewport: { ...PHONE, height: 1800 },
   });
   await page.getByRole('button', { name: /^Show/ }).click();
-  const { x, y, width, height } = await showing(page, code).boundingBox();
+  const { x, y, width, height } = await shown(page, code).boundingBox();
   await button(page, 'Ask about this').click();
   await radio(page, 'Wrong quantity').click();
   await button(page, 'Add the screen I was on').click();
   await expect(preview(page)).toBeVisible();
   await button(page, 'Send').click();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
 
   const stored = await storedScreenshot(team.keeper);
   const [left, right] = [x / PHONE.width, (x + width) / PHONE.width];
@@ -174,9 +174,9 @@ test('a report written offline with a screenshot survives a reload and arrives o
   await expect(field(page, 'Message')).toHaveValue('કૅમેરા કાળો જ રહે છે');
   await expect(preview(page)).toBeVisible();
   await button(page, 'Send').click();
-  await expect(showing(page, 'Waiting to send')).toBeVisible();
+  await expect(shown(page, 'Waiting to send')).toBeVisible();
   await page.goto('/app/feedback');
-  await expect(showing(page, 'Waiting to send')).toBeVisible();
+  await expect(shown(page, 'Waiting to send')).toBeVisible();
   expect(await team.keeper.all('/feedback')).toEqual([]);
 
   let tries = 0;
@@ -186,8 +186,8 @@ test('a report written offline with a screenshot survives a reload and arrives o
     await (++tries === 1 ? route.abort() : route.fulfill({ response }));
   });
   await page.unroute(api);
-  await expect(showing(page, 'Waiting to send')).toBeHidden();
-  await expect(showing(page, 'Camera problem')).toHaveCount(1);
+  await expect(shown(page, 'Waiting to send')).toBeHidden();
+  await expect(shown(page, 'Camera problem')).toHaveCount(1);
   expect(tries).toBe(2);
   expect(
     await sharp(await storedScreenshot(team.keeper)).metadata(),

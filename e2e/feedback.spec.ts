@@ -1,7 +1,7 @@
 import { ok } from '../backend/test/support/actor';
 import { newPhone } from '../backend/test/support/programme';
 import { answer, body, send } from '../backend/test/feedback-support';
-import { button, field, radio, showing } from './feedback-support';
+import { button, radio, field, shown } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('check 12: a bug report with a subject and message is Sent, and is on record', async ({
@@ -15,7 +15,7 @@ test('check 12: a bug report with a subject and message is Sent, and is on recor
   await field(page, 'Message').fill('The calendar starts on Sunday');
   await radio(page, 'It is minor').click();
   await button(page, 'Send').dblclick();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
 
   const stored = await (
     await server.admin()
@@ -28,7 +28,7 @@ test('check 12: a bug report with a subject and message is Sent, and is on recor
       severity: 'minor',
     },
   ]);
-  await expect(showing(page, stored[0].reference)).toBeVisible();
+  await expect(shown(page, stored[0].reference)).toBeVisible();
 });
 
 test('an enquiry goes in three taps, in Gujarati, and the supervisor answers it in the app', async ({
@@ -42,7 +42,7 @@ test('an enquiry goes in three taps, in Gujarati, and the supervisor answers it 
   await button(page, 'આ વિશે પૂછો').click();
   await radio(page, 'ડિલિવરી મોડી છે').click();
   await button(page, 'મોકલો').click();
-  await expect(showing(page, 'મોકલાઈ ગયું')).toBeVisible();
+  await expect(shown(page, 'મોકલાઈ ગયું')).toBeVisible();
   const [report] = await team.supervisor.all('/feedback');
   expect(report).toMatchObject({
     topic: 'late',
@@ -53,15 +53,15 @@ test('an enquiry goes in three taps, in Gujarati, and the supervisor answers it 
 
   const supervisor = await openApp(team.supervisor, '/settings');
   await supervisor.getByText('Enquiries to answer: 1').click();
-  await showing(supervisor, 'ડિલિવરી મોડી છે').click();
+  await shown(supervisor, 'ડિલિવરી મોડી છે').click();
   await button(supervisor, 'On its way').click();
   await button(supervisor, 'Send').click();
-  await expect(showing(supervisor, 'Answered')).toBeVisible();
+  await expect(shown(supervisor, 'Answered')).toBeVisible();
 
   await page.goto(`/app/feedback/${report.id}`);
   await expect(page.getByText('ઘાસચારો રસ્તામાં છે')).toBeVisible();
   await button(page, 'હા').click();
-  await expect(showing(page, 'બંધ')).toBeVisible();
+  await expect(shown(page, 'બંધ')).toBeVisible();
   expect(await team.keeper.all('/feedback')).toMatchObject([
     { helpful: true, unread: false },
   ]);
@@ -116,14 +116,14 @@ test('a crash leads to a filled-in report, and then back to the app', async ({
   await page.route(address, async (route) =>
     route.fulfill({ json: { ...report, replies: [null] } }),
   );
-  await showing(page, 'Camera').click();
-  await expect(showing(page, 'The app stopped working')).toBeVisible();
+  await shown(page, 'Camera').click();
+  await expect(shown(page, 'The app stopped working')).toBeVisible();
   await page.unroute(address);
 
   await button(page, 'Report this').click();
   await expect(field(page, 'Subject')).toHaveValue('The app stopped working');
   await button(page, 'Send').click();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
   const [{ id }] = await team.keeper.all('/feedback');
   const { diagnostics, severity } = await ok(
     team.keeper.get(`/feedback/${id}`),
@@ -156,7 +156,7 @@ test('"Report this" carries the failed call as the server logged it, and no secr
   );
   await button(page, 'Send').click();
   const { diagnostics } = (await sending).postDataJSON();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
   expect(diagnostics).toMatchObject({
     error: 'not_found (404)',
     location: 'granted',
@@ -183,7 +183,7 @@ test('diagnostics that are switched off are not sent', async ({
     .getByRole('checkbox', { name: 'Send details of this phone' })
     .click();
   await button(page, 'Send').click();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
   const [{ id }] = await team.keeper.all('/feedback');
   expect((await ok(team.keeper.get(`/feedback/${id}`))).diagnostics).toBeNull();
 });
@@ -198,7 +198,7 @@ test('a report refused after waiting offline goes back to its form', async ({
   await page.context().setOffline(true);
   await button(page, 'Send').click();
   await button(page, 'Done').click();
-  await expect(showing(page, 'Waiting to send')).toBeVisible();
+  await expect(shown(page, 'Waiting to send')).toBeVisible();
 
   while ((await team.keeper.post('/feedback', body())).ok);
   await page.context().setOffline(false);
@@ -217,7 +217,7 @@ test('somebody who cannot sign in leaves a number to phone back', async ({
   await expect(page.getByText('Enter a 10-digit mobile number')).toBeVisible();
   await field(page, 'Number to phone you on').fill(phone.slice(3));
   await button(page, 'Send').click();
-  await expect(showing(page, 'Sent')).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
   expect(
     await (await server.admin()).all('/feedback', { q: phone }),
   ).toMatchObject([{ topic: 'sign_in', sender: { phone, verified: false } }]);

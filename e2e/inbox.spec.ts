@@ -1,6 +1,6 @@
+import { button } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const unreadMark = (page) => page.getByRole('img', { name: /unread/ });
 
 test('with notifications denied, news is counted, opened and marked read', async ({

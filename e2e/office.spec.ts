@@ -2,9 +2,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { ok } from '../backend/test/support/actor';
 import { Team } from '../backend/test/support/programme';
 import { lines, workbook } from '../backend/test/support/sheets';
+import { button } from './support/controls';
 import { DESKTOP, expect, test } from './support/fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });
 const goTo = (page, name) => page.getByRole('link', { name }).click();
 const box = (page, name) => page.getByRole('textbox', { name, exact: true });

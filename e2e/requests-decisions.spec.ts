@@ -1,6 +1,7 @@
 import { ok } from '../backend/test/support/actor';
+import { button, radio } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { button, dialog, radio, text } from './support/requests';
+import { dialog, text } from './support/requests';
 
 const chooseVendor = (page, vendor) =>
   dialog(page).getByLabel('Vendor', { exact: true }).selectOption(vendor.id);

@@ -1,15 +1,13 @@
 import AxeBuilder from '@axe-core/playwright';
 import { ok } from '../backend/test/support/actor';
 import { errors as gu } from '../frontend/src/locales/gu/errors';
+import { button, tab, radio } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
-  button,
   chooseDay,
   dialog,
   fillFodder,
   quantityField,
-  radio,
-  tab,
   text,
 } from './support/requests';
 

@@ -1,12 +1,10 @@
+import { button, tab, radio } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
-  button,
   chooseDay,
   dialog,
   fillFodder,
   quantityField,
-  radio,
-  tab,
   text,
 } from './support/requests';
 

@@ -1,12 +1,8 @@
 import { addDays } from '#rules/days';
 import { ok } from '../backend/test/support/actor';
 import { wrongCode } from '../backend/test/support/programme';
+import { button, shown } from './support/controls';
 import { expect, test } from './support/fixtures';
-
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-const shown = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 test('a locked delivery is reset, and the same code then works', async ({
   team,

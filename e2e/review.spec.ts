@@ -1,10 +1,7 @@
 import { ok } from '../backend/test/support/actor';
+import { button, shown } from './support/controls';
 import { expect, test } from './support/fixtures';
 
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true });
-const shown = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 const read = (team, { id }) => ok(team.supervisor.get(`/deliveries/${id}`));
 
 async function decide(page, action, fields = {}) {

@@ -1,5 +1,6 @@
 import { ok } from '../backend/test/support/actor';
-import { button, loseSignal, shown } from './support/driver';
+import { button, shown } from './support/controls';
+import { loseSignal } from './support/driver';
 import { expect, test } from './support/fixtures';
 
 /** So many metres north of the shed. */

@@ -1,13 +1,12 @@
 import { ok } from '../backend/test/support/actor';
 import { wrongCode } from '../backend/test/support/programme';
+import { button, shown } from './support/controls';
 import {
-  button,
   enterCode,
   loseSignal,
   quantityField,
   reopenWithoutSignal,
   shedCard,
-  shown,
   takePhoto,
   takePhotos,
   travelTo,

@@ -1,10 +1,9 @@
 import { ok } from '../backend/test/support/actor';
+import { button, shown } from './support/controls';
 import {
-  button,
   loseSignal,
   reopenWithoutSignal,
   shedCard,
-  shown,
   startWithVehicle,
   travelTo,
 } from './support/driver';

@@ -1,13 +1,12 @@
+import { button, tab, shown } from './support/controls';
 import {
-  button,
   enterCode,
   shedCard,
-  shown,
   startWithVehicle,
   takePhotos,
 } from './support/driver';
 import { expect, START, test } from './support/fixtures';
-import { chooseDay, dialog, fillFodder, tab } from './support/requests';
+import { chooseDay, dialog, fillFodder } from './support/requests';
 
 // The server is in UTC and the browsers in Los Angeles. Just after midnight in
 // India, it is still 1 March in both.

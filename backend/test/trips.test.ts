@@ -135,7 +135,10 @@ test('Today keeps what was started earlier, and a passed day is missed', async (
   server.setTime(AFTER_MIDNIGHT);
   expect(await view('today')).toEqual([unfinished.id, today.id]);
   expect(await view('upcoming')).toEqual([today.id, coming.id]);
-  expect(await view('missed', team.supervisor)).toEqual([missed.id]);
+  expect(await view('missed', team.supervisor)).toEqual([
+    missed.id,
+    unfinished.id,
+  ]);
 });
 
 describe('cancelling', () => {

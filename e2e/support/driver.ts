@@ -1,13 +1,5 @@
+import { button, shown } from './controls';
 import { expect } from './fixtures';
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-/** Screens that were left stay in the page, hidden. */
-export const shown = (page, text) =>
-  page
-    .getByText(text, { exact: typeof text === 'string' })
-    .filter({ visible: true });
 
 export const shedCard = (page) =>
   page.getByRole('button', { name: /^Gopal Gaushala/ });
@@ -60,3 +52,4 @@ export async function reopenWithoutSignal(page, path) {
   await page.goto(`/app${path}`);
   return () => page.unroute(isApi);
 }
+export { button };

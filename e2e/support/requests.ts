@@ -1,8 +1,3 @@
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-export const radio = (page, name) =>
-  page.getByRole('radio', { name, exact: true });
 export const dialog = (page) => page.getByRole('dialog');
 
 /** Screens that lie behind the one in front keep their text, hidden. */

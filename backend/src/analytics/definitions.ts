@@ -14,7 +14,7 @@ import { literals, raw, sql, type Sql } from '../database/sql';
 export const constant = (value: number): Sql => raw(String(value));
 
 // On `d`: a delivery, or a group of them with one status, unit and fodder.
-export const ARRIVED = sql`d.status IN ${literals(ARRIVED_STATUSES)}`;
+const ARRIVED = sql`d.status IN ${literals(ARRIVED_STATUSES)}`;
 export const OPEN = sql`d.status IN ${literals(OPEN_STATUSES)}`;
 export const IN_BUNDLES = sql`(d.unit = 'bundle')`;
 /** To kilograms; bundles stay bundles. */

@@ -8,7 +8,7 @@ import type { PrismaClient } from '../generated/mysql/client';
 import { PrismaClient as SqliteClient } from '../generated/sqlite/client';
 import { type Engine, type MigrationSession, MIGRATIONS_TABLE } from './engine';
 import { raw, sql, type Sql } from './sql';
-import { SqliteThread } from './sqlite-thread';
+import { SqliteThreads } from './sqlite-threads';
 
 export const SQLITE_FILE = 'fodder.sqlite';
 
@@ -56,13 +56,13 @@ export class SqliteEngine implements Engine {
   readonly client: PrismaClient;
   /** Reads have their own connection, so that they never queue behind a write. */
   private readonly reader: Libsql.Database;
-  private readonly thread: SqliteThread;
+  private readonly threads: SqliteThreads;
   private readonly statements = new Map<string, Prepared>();
 
   constructor(private readonly file: string) {
     this.reader = new Libsql(file);
     this.reader.exec(READER_PRAGMAS);
-    this.thread = new SqliteThread(file, READER_PRAGMAS);
+    this.threads = new SqliteThreads(file, READER_PRAGMAS);
     const adapter = new OneConnectionAdapter(
       { url: pathToFileURL(file).href },
       { timestampFormat: 'unixepoch-ms' },
@@ -84,7 +84,7 @@ export class SqliteEngine implements Engine {
   }
 
   longRows(query: Sql): Promise<unknown[]> {
-    return this.thread.rows(query.sql, query.values.map(bindable));
+    return this.threads.rows(query.sql, query.values.map(bindable));
   }
 
   millisecondsBetween(from: Sql, to: Sql): Sql {
@@ -122,7 +122,7 @@ export class SqliteEngine implements Engine {
   }
 
   async close(): Promise<void> {
-    await this.thread.close();
+    await this.threads.close();
     this.reader.close();
     await this.client.$disconnect();
   }

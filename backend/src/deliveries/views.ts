@@ -43,7 +43,7 @@ export const VIEWS: Record<DeliveryView, View> = {
   },
   missed: {
     matches: (today) => [
-      sql`d.status = 'scheduled' AND d.scheduledDate < ${today}`,
+      sql`d.status IN ${literals(OPEN_STATUSES)} AND d.scheduledDate < ${today}`,
     ],
     order: 'soonest',
   },

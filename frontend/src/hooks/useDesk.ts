@@ -1,12 +1,9 @@
-import { useEffect, useState } from 'react';
 import { api, type Params } from '@/services/api/client';
 import type { Schema } from '@/types/api';
 import { type ApiAction, useApiAction } from './useApiAction';
 import { type ApiQuery, useApiQuery } from './useApiQuery';
 import { type Download, useDownload } from './useDownload';
 import { usePagedQuery } from './usePagedQuery';
-
-const TYPING_PAUSE_MS = 300;
 
 export function useDeskFigures(): ApiQuery<Schema<'DeskFiguresDto'>> {
   return useApiQuery('/feedback/figures');
@@ -44,14 +41,4 @@ export function useDeskExport(
         fileName: 'reports.csv',
       }),
   };
-}
-
-/** What was typed, once the typing has paused. */
-export function useSettledText(typed: string): string {
-  const [settled, setSettled] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-  return settled.trim();
 }

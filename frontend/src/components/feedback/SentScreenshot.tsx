@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReportScreenshot } from '@/hooks/useReportScreenshot';
-import { QueryView } from '../ui/QueryView';
-import { Picture } from './Picture';
+import { View } from 'react-native';
+import { screenshotPath } from '@/services/api/photos';
+import { ServerPhoto } from '../review/ServerPhoto';
 
 interface SentScreenshotProps {
   reportId: string;
@@ -15,14 +15,12 @@ export function SentScreenshot({
 }: SentScreenshotProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryView hideOfflineTag query={useReportScreenshot(reportId)}>
-      {(uri) => (
-        <Picture
-          uri={uri}
-          label={t('feedback.picture.title')}
-          height={height}
-        />
-      )}
-    </QueryView>
+    <View style={{ height }}>
+      <ServerPhoto
+        whole
+        path={screenshotPath(reportId)}
+        label={t('feedback.picture.title')}
+      />
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiAction } from '@/hooks/useApiAction';
@@ -50,6 +51,12 @@ export function RefusedCard({ entry, held }: RefusedCardProps): ReactElement {
         <EntryRow key={dependant.id} entry={dependant} />
       ))}
       {entry.kind === 'feedback' && <EditRefusedReport entry={entry} />}
+      {entry.kind === 'request' && (
+        <Button
+          label={t('requests.list.correct')}
+          onPress={() => router.navigate(`/shed/new?refused=${entry.id}`)}
+        />
+      )}
       <Row wrap>
         <Button
           grow

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useZoom } from '@/hooks/useZoom';
+import { photoPath } from '@/services/api/photos';
 import { colors, space } from '@/styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
@@ -47,7 +48,11 @@ export function PhotoViewer({
         </Row>
         <View testID="zoom-stage" style={styles.stage} {...zoom.handlers}>
           <View pointerEvents="none" style={[styles.fill, { transform }]}>
-            <ServerPhoto whole photoId={photoId} label={label} />
+            <ServerPhoto
+              whole
+              path={photoPath(photoId, 'full')}
+              label={label}
+            />
           </View>
         </View>
         <Row gap="page" style={[styles.bar, styles.centre]}>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PROOF_KINDS, type ProofKind } from '#rules/enums';
+import { photoPath } from '@/services/api/photos';
 import { colors, radius, space } from '@/styles/theme';
 import type { Delivery } from '@/types/api';
 import { Icon } from '../ui/Icon';
@@ -34,7 +35,7 @@ export function ProofPhotos({
             style={styles.half}
           >
             <View style={styles.frame}>
-              <ServerPhoto photoId={photoId} label={label} />
+              <ServerPhoto path={photoPath(photoId, 'preview')} label={label} />
             </View>
             <Row gap="xs">
               <Icon name="magnify-plus-outline" size={18} />

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useConnection } from '@/hooks/useConnection';
 import { usePhotoSource } from '@/hooks/usePhotoSource';
-import { photoPath } from '@/services/api/photos';
 import { colors, space } from '@/styles/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 interface ServerPhotoProps {
-  photoId: string;
+  path: string;
   label: string;
   /** The whole picture at its full resolution, in place of a crop that fills the box. */
   whole?: boolean;
@@ -23,9 +22,7 @@ export function ServerPhoto(props: ServerPhotoProps): ReactElement {
   const [failedWhile, setFailedWhile] = useState<{ isOnline: boolean }>();
   const [hasLoaded, setHasLoaded] = useState(false);
   const { t } = useTranslation();
-  const { source, hasFailed } = usePhotoSource(
-    photoPath(props.photoId, props.whole ? 'full' : 'preview'),
-  );
+  const { source, hasFailed } = usePhotoSource(props.path);
   if (failedWhile && failedWhile.isOnline !== isOnline)
     setFailedWhile(undefined);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -23,7 +24,9 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactElement | null {
-  if (!visible) return null;
+  // Or it would cover a screen that was opened from it, such as a bug report.
+  const isInFront = useIsFocused();
+  if (!visible || !isInFront) return null;
   return (
     <Modal
       transparent

@@ -2,3 +2,7 @@
 export function photoPath(id: string, size: 'full' | 'preview'): string {
   return `/photos/${id}?size=${size}`;
 }
+
+export function screenshotPath(reportId: string): string {
+  return `/feedback/${reportId}/screenshot`;
+}

@@ -28,7 +28,7 @@ export const BLANK_REPORT: ReportDraft = {
 
 export const draftNameOf = (kind: FeedbackKind): string => `report-${kind}`;
 
-export function readReportDraft(
+function readReportDraft(
   userId: string,
   kind: FeedbackKind,
 ): Promise<ReportDraft> {

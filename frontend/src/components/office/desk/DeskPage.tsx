@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeskExport, useDeskFigures, useSettledText } from '@/hooks/useDesk';
+import { useDeskExport, useDeskFigures } from '@/hooks/useDesk';
+import { useSettledText } from '@/hooks/useSettledText';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { useReports } from '@/hooks/useReports';
 import { useStore } from '@/hooks/useStore';

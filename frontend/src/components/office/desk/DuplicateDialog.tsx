@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FEEDBACK_LIMITS } from '#rules/feedback';
-import { useSettledText } from '@/hooks/useDesk';
+import { useSettledText } from '@/hooks/useSettledText';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { useChangeReport, useReports } from '@/hooks/useReports';
 import type { Report } from '@/types/reports';

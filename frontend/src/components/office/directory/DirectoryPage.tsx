@@ -7,7 +7,7 @@ import {
   type AdminRecords,
   useAdminRecords,
 } from '@/hooks/office/useAdminRecords';
-import { useSettledText } from '@/hooks/useDesk';
+import { useSettledText } from '@/hooks/useSettledText';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { useSession } from '@/hooks/useSession';
 import { Button } from '../../ui/Button';

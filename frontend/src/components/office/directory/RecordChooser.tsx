@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { useAdminRecords } from '@/hooks/office/useAdminRecords';
-import { useSettledText } from '@/hooks/useDesk';
+import { useSettledText } from '@/hooks/useSettledText';
 import { useOfficeTranslation } from '@/hooks/useOfficeTranslation';
 import { colors, radius, space } from '@/styles/theme';
 import { ErrorNotice } from '../../ui/ErrorNotice';
