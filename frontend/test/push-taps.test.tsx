@@ -38,7 +38,7 @@ async function tapAs(role: string, fields: object) {
     userId: 'asha',
     refId: 'x1',
     ...fields,
-  } as any;
+  };
   await act(async () => gateway.emit({ event: 'tapped', notification }));
 }
 

@@ -26,10 +26,10 @@ beforeEach(async () => {
 });
 
 it('hands the server’s bytes to the share sheet, under the file’s name', async () => {
-  globalThis.fetch = (async (url, { headers }) =>
+  globalThis.fetch = async (url, { headers }) =>
     headers.Authorization === `Bearer ${session.token}`
       ? new Response(`ગૌશાળા ${new URL(url).search}`)
-      : new Response(null, { status: 401 })) as any;
+      : new Response(null, { status: 401 });
 
   await shareDownload(
     '/analytics/ledger.csv',

@@ -135,7 +135,7 @@ test("a group's heading in a picker cannot be chosen", () => {
   }
   render(<Form />);
   const pick = (value: string) =>
-    fireEvent(screen.UNSAFE_getByType(Picker as any), 'valueChange', value);
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', value);
   pick('group:Green');
   expect(screen.getByText('nothing')).toBeTruthy();
   pick('makai');

@@ -1,20 +1,16 @@
-import { join } from 'node:path';
 import { Global, Module } from '@nestjs/common';
 import { Settings } from '../config/settings';
 import { SetupError } from '../config/setup-error';
 import { Database } from './database';
 import { isStorageFailure } from './errors';
 import { migrate } from './migrations';
-import { MysqlEngine } from './mysql.engine';
-import { SQLITE_FILE, SqliteEngine } from './sqlite.engine';
+import { openEngine } from './open-engine';
 
 async function openDatabase({
   databaseUrl,
   dataDir,
 }: Settings): Promise<Database> {
-  const engine = databaseUrl
-    ? new MysqlEngine(databaseUrl)
-    : new SqliteEngine(join(dataDir, SQLITE_FILE));
+  const engine = openEngine(databaseUrl, dataDir);
   try {
     await migrate(engine);
   } catch (error) {

@@ -14,6 +14,8 @@ export interface Listing<Row> {
   /** The sort: each SQL expression with the selected column that holds it. Together they are unique. */
   keys: [expression: string, column: keyof Row][];
   descending?: boolean;
+  /** It may pass over a whole table before the page is full. */
+  isLongScan?: boolean;
   /** For a key that is bound as another type than it is read. */
   bindKey?: (key: Key) => unknown;
 }
@@ -21,7 +23,14 @@ export interface Listing<Row> {
 /** Pages by key, not by offset, so a late page costs what the first does. */
 export async function readPage<Row, Item>(
   db: Database,
-  { select, where, keys, descending, bindKey = (key) => key }: Listing<Row>,
+  {
+    select,
+    where,
+    keys,
+    descending,
+    isLongScan,
+    bindKey = (key) => key,
+  }: Listing<Row>,
   { limit = DEFAULT_PAGE_SIZE, cursor }: PageQuery,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
@@ -38,7 +47,7 @@ export async function readPage<Row, Item>(
       raw(descending ? `${expression} DESC` : expression),
     ),
   );
-  const rows = await db.rows<Row>(
+  const rows = await db[isLongScan ? 'longRows' : 'rows']<Row>(
     sql`${select} WHERE ${allOf(where, start)} ORDER BY ${order} LIMIT ${raw(String(limit + 1))}`,
   );
 

@@ -57,6 +57,7 @@ export class FeedbackReader {
         where: filtered(caller, query, this.clock.now()),
         keys: [[`f.${order}`, order]],
         descending: true,
+        isLongScan: Boolean(query.q),
       },
       query,
       (row: FeedbackRow) => toFeedback(caller, row),

@@ -184,8 +184,8 @@ it('sends when the link returns, and never shows the old status meanwhile', asyn
   await pass(9000);
   await act(async () => {
     setConnected(false);
-    await enqueue(actions.vehicle() as any);
-    await enqueue(actions.start('d1') as any);
+    await enqueue(actions.vehicle());
+    await enqueue(actions.start('d1'));
   });
   await pass();
   expect(result.current.waitingCount).toBe(2);

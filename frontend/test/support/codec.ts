@@ -7,7 +7,7 @@ const sharp = process.getBuiltinModule('node:module').createRequire(__filename)(
 );
 
 /** The phone's files hold text, so each stands for a JPEG of the same length. */
-const jpegs: Map<string, Buffer> = ((globalThis as any).jpegs ??= new Map());
+const jpegs: Map<string, Buffer> = (globalThis.jpegs ??= new Map());
 
 export const jpegOf = (content: string) => jpegs.get(content)!;
 

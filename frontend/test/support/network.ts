@@ -30,7 +30,7 @@ export function sessionOf(
   const exp = Math.floor(Date.now() / 1000) + lifeSeconds;
   const claims = JSON.stringify({ sub: id, role, exp, jti: Math.random() });
   const token = `e30.${Buffer.from(claims).toString('base64url')}.signature`;
-  return { token, user: { id, role, name: id, language: 'en' } } as any;
+  return { token, user: { id, role, name: id, language: 'en' } };
 }
 
 /** Through Expo's own encoder, which throws on a part that a phone cannot send. */
@@ -44,7 +44,7 @@ async function fieldsOf(form: FormData) {
 
 /** Answers every fetch with the handler; one that throws is a lost connection. */
 export function serve(handler: (call: Call) => Answer | Promise<Answer>) {
-  globalThis.fetch = (async (address: string, init: any) => {
+  globalThis.fetch = async (address: string, init: any) => {
     if (!phone.isConnected) throw new Error('fetch failed');
     const url = new URL(address);
     const call = {
@@ -69,5 +69,5 @@ export function serve(handler: (call: Call) => Answer | Promise<Answer>) {
       text: async () => text,
       json: async () => JSON.parse(text),
     };
-  }) as any;
+  };
 }

@@ -10,8 +10,7 @@ const blank = () => ({
   linkListeners: new Set<(state: object) => void>(),
 });
 
-export const phone: ReturnType<typeof blank> = ((globalThis as any).phone ??=
-  blank());
+export const phone: ReturnType<typeof blank> = (globalThis.phone ??= blank());
 
 export function wipePhone() {
   Object.assign(phone, blank());

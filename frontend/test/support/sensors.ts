@@ -19,9 +19,8 @@ const blank = () => ({
   buzzes: [] as string[],
 });
 
-export const sensors: ReturnType<typeof blank> = ((
-  globalThis as any
-).sensors ??= blank());
+export const sensors: ReturnType<typeof blank> = (globalThis.sensors ??=
+  blank());
 
 /** Keeps the tasks, which the app defines as it loads. */
 export function resetSensors() {

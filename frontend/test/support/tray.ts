@@ -5,15 +5,14 @@ const blank = () => ({
   answer: 'granted' as 'granted' | 'denied',
   deviceToken: undefined as string | undefined,
   /** Everything ever shown, and what has not been dismissed. */
-  shown: [] as any[],
-  showing: [] as any[],
-  lastTap: null as any,
+  shown: [],
+  showing: [],
+  lastTap: null,
   tapListeners: new Set<(response: any) => void>(),
   scheduledTasks: new Map<string, { minimumInterval: number }>(),
 });
 
-export const tray: ReturnType<typeof blank> = ((globalThis as any).tray ??=
-  blank());
+export const tray: ReturnType<typeof blank> = (globalThis.tray ??= blank());
 
 export function wipeTray() {
   Object.assign(tray, blank());
