@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { button, tab } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, goOffline, test } from './support/fixtures';
 
 const codeField = (page) => page.getByLabel('Code from the SMS');
 
@@ -55,7 +55,7 @@ test('a short number, an unknown one and no signal each say what to do', async (
     page.getByText('Account not registered; contact your supervisor'),
   ).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Send code').click();
   await expect(page.getByText('Check your signal and try again')).toBeVisible();
   await expect(page.getByLabel('Mobile number')).toHaveValue('6000000001');
@@ -105,7 +105,7 @@ test('a language chosen offline shows at once and reaches the profile later', as
   });
   await button(page, 'Menu').click();
   await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   await button(page.getByRole('dialog'), 'Settings').click();
   await page.getByRole('radio', { name: 'ગુજરાતી' }).click();

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { ok } from '../backend/test/support/actor';
 import { wrongCode } from '../backend/test/support/programme';
-import { DESKTOP, expect, START, test } from './support/fixtures';
+import { DESKTOP, expect, goOffline, START, test } from './support/fixtures';
 
 const panel = (page, name) => page.getByRole('region', { name, exact: true });
 const button = (within, name) => within.getByRole('button', { name });
@@ -229,7 +229,7 @@ test('a vendor’s unsent work is counted with no connection', async ({
   await expect(page).toHaveURL(new RegExp(delivery.id));
   await expect(button(page, 'Out for Delivery')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Out for Delivery').click();
   await expect(page.getByText('Waiting to send').last()).toBeVisible();
   await page.goBack();

@@ -2,7 +2,7 @@ import { ok } from '../backend/test/support/actor';
 import { newPhone } from '../backend/test/support/programme';
 import { answer, body, send } from '../backend/test/feedback-support';
 import { button, radio, field, shown } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, goOffline, test } from './support/fixtures';
 
 test('check 12: a bug report with a subject and message is Sent, and is on record', async ({
   openApp,
@@ -195,7 +195,7 @@ test('a report refused after waiting offline goes back to its form', async ({
   const page = await openApp(team.keeper, '/feedback');
   await button(page, 'Enquiry').click();
   await radio(page, 'Poor fodder').click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page, 'Send').click();
   await button(page, 'Done').click();
   await expect(shown(page, 'Waiting to send')).toBeVisible();

@@ -102,7 +102,7 @@ test('an admin sets a programme up by forms, and its users do the core job', asy
   await add(page, 'Villages', { Name: 'Bhadra', District: 'Botad' });
   await add(page, 'Sheds', {
     Code: 'F-1',
-    Name: 'Nandi',
+    Name: 'Nandini',
     Villages: { pick: ['Ambli', 'Bhadra'] },
     Cattle: '1,200',
     Capacity: '1500',
@@ -115,7 +115,7 @@ test('an admin sets a programme up by forms, and its users do the core job', asy
     Name: 'Kanu',
     'Mobile number': '9700000003',
     Role: { chip: 'Cow shed' },
-    Shed: { pick: ['Nandi'] },
+    Shed: { pick: ['Nandini'] },
   });
   await add(page, 'Fodder types', {
     'English name': 'Rajko',

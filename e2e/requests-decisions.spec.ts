@@ -1,6 +1,6 @@
 import { ok } from '../backend/test/support/actor';
 import { button, radio } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, goOffline, test } from './support/fixtures';
 import { dialog, text } from './support/requests';
 
 const chooseVendor = (page, vendor) =>
@@ -120,7 +120,7 @@ test('a decision made offline fails, and is not sent later', async ({
   const page = await openApp(team.supervisor, `/requests/${id}`);
   await button(page, 'Reject').click();
   await radio(page, 'Stock exhausted').click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(dialog(page), 'Reject').click();
   await expect(dialog(page)).toContainText('Could not reach the server');
 

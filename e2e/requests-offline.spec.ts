@@ -1,5 +1,5 @@
 import { button, tab, radio } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, goOffline, test } from './support/fixtures';
 import {
   chooseDay,
   dialog,
@@ -18,7 +18,7 @@ async function openThenGoOffline(openApp, keeper) {
     ),
   );
   await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await goOffline(page);
   return page;
 }
 

@@ -1,6 +1,6 @@
 import { ok } from '../backend/test/support/actor';
 import { button, shown } from './support/controls';
-import { expect, test } from './support/fixtures';
+import { expect, goOffline, test } from './support/fixtures';
 
 const read = (team, { id }) => ok(team.supervisor.get(`/deliveries/${id}`));
 
@@ -110,7 +110,7 @@ test('offline, a verdict is not offered or queued', async ({
   const delivery = await team.delivery('delivered');
   const page = await openApp(team.supervisor, `/deliveries/${delivery.id}`);
   await button(page, 'Verify').click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await button(page.getByRole('dialog'), 'Verify').click();
   await expect(page.getByText(/Could not reach the server/)).toBeVisible();
   await button(page.getByRole('dialog'), 'Back').click();

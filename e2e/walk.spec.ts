@@ -2,7 +2,13 @@
 import { join } from 'node:path';
 import { gu } from '../frontend/src/locales/gu';
 import { busyTeam } from './support/busy-team';
-import { test as base, DESKTOP, expect, START } from './support/fixtures';
+import {
+  test as base,
+  DESKTOP,
+  expect,
+  goOffline,
+  START,
+} from './support/fixtures';
 import { openInApp, watchRequests } from './support/navigation';
 import { problemsOn } from './support/walk/inspect';
 import { ROUTE_FILES, routeFileOf } from './support/walk/routes';
@@ -151,7 +157,7 @@ test('so are the screens of a failing server and of a lost signal', async ({
 
   await openInApp(page, busy.address('/deliveries/:scheduled'));
   await look('/deliveries/:scheduled');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await press(page, gu.proof.step.start);
   await look('/deliveries/:scheduled offline');
   for (const path of ['/outbox', '/vendor/deliveries', '/deliveries/none']) {

@@ -1,5 +1,5 @@
 import { button, shown } from './controls';
-import { expect } from './fixtures';
+import { expect, goOffline } from './fixtures';
 
 export const shedCard = (page) =>
   page.getByRole('button', { name: /^Gopal Gaushala/ });
@@ -34,7 +34,7 @@ export async function startWithVehicle(page, { regNumber }) {
 /** Waits until the phone holds all that it needs, the screens' own files too, then cuts it off. */
 export async function loseSignal(page) {
   await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(shown(page, 'Offline').first()).toBeVisible();
 }
 
@@ -52,4 +52,3 @@ export async function reopenWithoutSignal(page, path) {
   await page.goto(`/app${path}`);
   return () => page.unroute(isApi);
 }
-export { button };

@@ -10,6 +10,33 @@ export const START = '2027-03-01T06:00:00.000Z';
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
+const filesOf = new WeakMap();
+
+function watchFiles(page) {
+  const files = { asked: new Set<string>(), pending: new Set() };
+  filesOf.set(page, files);
+  page.on('request', (call) => {
+    if (!call.url().includes('/app/')) return;
+    files.asked.add(call.url());
+    files.pending.add(call);
+  });
+  for (const end of ['requestfinished', 'requestfailed'])
+    page.on(end, (call) => files.pending.delete(call));
+}
+
+/** Cuts the signal, once the web build has fetched the screens that a phone's app has built in. */
+export async function goOffline(page) {
+  const { asked, pending } = filesOf.get(page);
+  await expect
+    .poll(
+      () =>
+        [...asked].some((url) => url.includes('not-found')) &&
+        pending.size === 0,
+    )
+    .toBe(true);
+  await page.context().setOffline(true);
+}
+
 export const test = base.extend<any, any>({
   /** The built server, in UTC, on an empty database. One per worker. */
   runningServer: [
@@ -63,6 +90,7 @@ export const test = base.extend<any, any>({
     await provide(
       async (actor, path = '/', { context = undefined, ...options } = {}) => {
         const page = await (context ?? (await newPhone(options))).newPage();
+        watchFiles(page);
         page.on('pageerror', (error) => crashes.push(error.stack));
         if (actor) {
           await page.goto('/health');

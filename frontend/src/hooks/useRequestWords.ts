@@ -32,12 +32,14 @@ export function useRequestWords(): RequestWords {
       );
       return common ? t(common) : text;
     },
-    frequency: ({ frequency, customDays = [] }) =>
-      frequency === 'custom'
+    frequency: ({ frequency, customDays = [], startDate, endDate }) => {
+      if (startDate === endDate) return t('requests.once');
+      return frequency === 'custom'
         ? t('requests.everyWeekday', {
             days: customDays.map(format.weekday).join(', '),
           })
-        : t(`status.frequency.${frequency}`),
+        : t(`status.frequency.${frequency}`);
+    },
     period: ({ startDate, endDate }) =>
       startDate === endDate
         ? format.day(startDate, { weekday: true })

@@ -66,7 +66,7 @@ export function EventTimeline({
     return {
       key: event.id,
       title: t(`deliveries.event.${type}`),
-      caption: `${event.actorName} · ${when}`,
+      caption: `${event.actorName}\n${when}`,
       note: notes.filter(Boolean).join('\n'),
       ...LOOKS[type],
     };

@@ -35,7 +35,7 @@ export function DiagnosticsList({
     os: diagnostics.os,
     language: LANGUAGE_CHOICES.find(({ value }) => value === language)?.label,
     screen: screens.at(-1) ?? '–',
-    connection: `${t(diagnostics.online ? 'common.online' : 'common.offline')} (${diagnostics.network})`,
+    connection: t(diagnostics.online ? 'common.online' : 'common.offline'),
     outboxWaiting: diagnostics.outboxWaiting,
     outboxRefused: diagnostics.outboxRefused,
   };

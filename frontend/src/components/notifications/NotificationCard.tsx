@@ -13,11 +13,12 @@ import { Row, Stack } from '../ui/Layout';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
+/** Neutral, since one type brings both good news and bad. */
 const ICONS: Record<NotificationType, IconName> = {
   request_submitted: 'clipboard-text-outline',
-  request_decided: 'clipboard-check-outline',
-  delivery_status: 'truck-fast-outline',
-  verification: 'check-decagram-outline',
+  request_decided: 'clipboard-text-outline',
+  delivery_status: 'truck-outline',
+  verification: 'file-search-outline',
   feedback_reply: 'forum-outline',
 };
 

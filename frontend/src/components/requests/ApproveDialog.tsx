@@ -7,6 +7,7 @@ import type { FodderRequest } from '@/types/api';
 import { NeedsConnection } from '../deliveries/NeedsConnection';
 import { Confirm } from '../ui/Confirm';
 import { Notice } from '../ui/Notice';
+import { PerAnimalWarning } from './PerAnimalWarning';
 import { VendorField } from './VendorField';
 
 interface ApproveDialogProps {
@@ -52,6 +53,7 @@ export function ApproveDialog({
           message={t('requests.decide.late', { count: passedCount })}
         />
       )}
+      <PerAnimalWarning order={seen} cattle={seen.shed.cattleCount} />
       <VendorField
         value={vendorId}
         problem={wasTried && !vendorId ? 'required' : decide.fields.vendorId}

@@ -11,6 +11,7 @@ export function DeliveryDates({ dates }: { dates: Day[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const months = [...new Set(dates.map((day) => day.slice(0, 7)))];
+  const only = dates.length === 1 && dates[0];
   const numbersIn = (month: string): string =>
     dates
       .filter((day) => day.startsWith(month))
@@ -22,7 +23,9 @@ export function DeliveryDates({ dates }: { dates: Day[] }): ReactElement {
       <Text color={colors.quiet}>{t('requests.form.deliveryDates')}</Text>
       {months.map((month) => (
         <Text key={month} bold>
-          {`${format.month(month)}: ${numbersIn(month)}`}
+          {only
+            ? format.day(only, { weekday: true })
+            : `${format.month(month)}: ${numbersIn(month)}`}
         </Text>
       ))}
     </Stack>

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LIMITS } from '#rules/limits';
-import {
-  isTooMuchPerAnimal,
-  type RequestFields,
-  requestsOverlap,
-} from '#rules/requests';
+import { type RequestFields, requestsOverlap } from '#rules/requests';
 import { useOpenRequests, useOwnShed } from '@/hooks/useOwnShed';
 import { useQueuedRequests } from '@/hooks/useQueuedRequests';
 import { useRequestWords } from '@/hooks/useRequestWords';
 import { Notice } from '../ui/Notice';
+import { PerAnimalWarning } from './PerAnimalWarning';
 
 interface RequestWarningsProps {
   fields: RequestFields;
@@ -31,9 +27,6 @@ export function RequestWarnings({
       .filter(({ state }) => state === 'waiting')
       .map(({ body }) => body),
   ].find((other) => requestsOverlap(fields, other));
-  const isTooMuch =
-    cattle !== undefined &&
-    isTooMuchPerAnimal(fields.quantity, fields.unit, cattle);
 
   return (
     <>
@@ -45,14 +38,8 @@ export function RequestWarnings({
           })}
         />
       )}
-      {isTooMuch && (
-        <Notice
-          kind="warning"
-          message={t('requests.form.tooMuch', {
-            limit: LIMITS.kgPerAnimalWarning,
-            cattle,
-          })}
-        />
+      {cattle !== undefined && (
+        <PerAnimalWarning order={fields} cattle={cattle} />
       )}
     </>
   );

@@ -5,6 +5,9 @@ import { colors } from '@/styles/theme';
 
 export type IconName = ComponentProps<typeof Glyph>['name'];
 
+// Asked for here, once: an icon that asks for itself stays blank for good if a slow link outlasts its wait.
+Glyph.loadFont().catch(() => undefined);
+
 interface IconProps {
   name: IconName;
   size?: number;

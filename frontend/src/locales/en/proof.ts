@@ -23,7 +23,7 @@ export const proof = {
     in_progress: {
       title: 'Load the fodder',
       advice:
-        'Tap Out for Delivery as you leave. Your location is then shared until the delivery is done, also while the app is closed.',
+        'Tap Out for Delivery as you leave. Your location is then shared until the delivery is done.',
     },
     delivered: {
       title: 'Delivery complete',

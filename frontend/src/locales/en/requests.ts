@@ -1,4 +1,5 @@
 export const requests = {
+  once: 'Once',
   everyWeekday: 'Every {{days}}',
   period: '{{from}} to {{to}}',
   total_one: '{{each}} x {{count}} delivery = {{total}}',

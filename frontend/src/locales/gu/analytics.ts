@@ -38,8 +38,8 @@ export const analytics: typeof en = {
   },
   change: {
     against: 'સરખામણી: {{period}}',
-    up: 'પહેલાં {{value}}',
-    down: 'પહેલાં {{value}}',
+    up: 'વધ્યું, પહેલાં {{value}}',
+    down: 'ઘટ્યું, પહેલાં {{value}}',
     before: 'પહેલાં {{value}}',
   },
   period: {
@@ -113,7 +113,7 @@ export const analytics: typeof en = {
     allDone: 'બધી પહોંચાડી દીધી',
     open: 'ડિલિવરી ખોલો',
     load: 'ભરવાનો માલ',
-    capacity: '{{vehicle}} ની ક્ષમતા {{capacity}}',
+    capacity: '{{vehicle}}ની ક્ષમતા {{capacity}}',
     noVehicle: 'તમારું કોઈ વાહન નથી. ઑફિસને ઉમેરવા કહો.',
     trips_one: '{{count}} ફેરામાં આવી જશે',
     trips_other: '{{count}} ફેરા થશે',

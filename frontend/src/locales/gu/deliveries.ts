@@ -9,7 +9,7 @@ export const deliveries: typeof en = {
   reason: 'કારણ',
   note: 'નોંધ',
   comment: 'વિગત',
-  call: '{{name}} ને ફોન કરો',
+  call: '{{name}}ને ફોન કરો',
   cannotCall: 'આમાંથી ફોન થઈ શકતો નથી. નંબર {{phone}} છે.',
   needsConnection: 'નેટ બંધ છે. આ કામ માટે નેટ જોઈશે.',
   code: {

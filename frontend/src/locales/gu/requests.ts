@@ -1,6 +1,7 @@
 import type { requests as en } from '../en/requests';
 
 export const requests: typeof en = {
+  once: 'એક વાર',
   everyWeekday: 'દર {{days}}',
   period: '{{from}} થી {{to}}',
   total_one: '{{each}} × {{count}} ડિલિવરી = {{total}}',

@@ -29,7 +29,7 @@ export const review: typeof en = {
     verify: {
       action: 'બરાબર છે',
       title: 'આ ડિલિવરી બરાબર છે?',
-      message: '{{shed}} ને {{received}} મળ્યું. પછી આ બદલી શકાશે નહીં.',
+      message: '{{shed}}ને {{received}} મળ્યું. પછી આ બદલી શકાશે નહીં.',
     },
     flag: {
       action: 'વાંધો લો',

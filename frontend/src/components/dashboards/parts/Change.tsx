@@ -22,13 +22,14 @@ export function Change({
   show,
   better,
   ink,
-}: ChangeProps): ReactElement {
+}: ChangeProps): ReactElement | null {
   const { t } = useTranslation();
-  if (now === null || before === null || show(now) === show(before))
+  if (before === null) return null;
+  if (now === null || show(now) === show(before))
     return (
       <Text variant="caption" color={ink}>
         {t('analytics.change.before', {
-          value: before === null ? '–' : show(before),
+          value: show(before),
         })}
       </Text>
     );
