@@ -9,6 +9,7 @@ import { OPEN, servedOn } from './definitions';
 import type { PlaceDto, ReachDto } from './dto/figures.dto';
 import {
   deliveriesIn,
+  deliveriesOf,
   hasPlaceFilter,
   portions,
   scan,
@@ -21,9 +22,6 @@ export interface Reach extends ReachDto {
   cattleShare: number;
 }
 
-const served = (scope: Scope): Sql =>
-  sql`${deliveriesIn(scope)} AND ${servedOn(scope.today)}`;
-
 /** Its sheds and village sets are quicker to try one by one than to find among its deliveries. */
 function isWholeProgramme({
   caller,
@@ -34,23 +32,31 @@ function isWholeProgramme({
   return caller.role === 'admin' && !shedId && !supervisorId && !vendorId;
 }
 
+/**
+ * The latest served delivery whose `column` is `c.id`. MariaDB walks back to
+ * the period from today, so it is made to walk the index alone, as `k`.
+ */
+function latestServed(scope: Scope, column: Sql, wanted: Sql): Sql {
+  return sql`(
+    SELECT ${wanted} FROM Delivery k CROSS JOIN Delivery d ON d.id = k.id
+    WHERE k.${column} = c.id AND k.scheduledDate BETWEEN ${scope.from} AND ${scope.to}
+      AND ${deliveriesOf(scope)} AND ${servedOn(scope.today)}
+    ORDER BY k.scheduledDate DESC, k.id DESC LIMIT 1)`;
+}
+
 /** Each shed's latest served delivery, as `latest`. */
 function reachedSheds(scope: Scope): Sql {
   const candidates = isWholeProgramme(scope)
     ? sql`Shed`
     : sql`(SELECT d.shedId AS id FROM Delivery d WHERE ${deliveriesIn(scope)} GROUP BY d.shedId)`;
   return sql`${candidates} c
-    JOIN Delivery latest ON latest.id = (
-      SELECT d.id FROM Delivery d WHERE d.shedId = c.id AND ${served(scope)}
-      ORDER BY d.scheduledDate DESC, d.id DESC LIMIT 1)`;
+    JOIN Delivery latest ON latest.id = ${latestServed(scope, sql`shedId`, sql`d.id`)}`;
 }
 
 function reachedVillages(scope: Scope): Sql {
   const sets = isWholeProgramme(scope)
     ? sql`
-      SELECT c.id, (
-        SELECT d.scheduledDate FROM Delivery d WHERE d.villageSetId = c.id AND ${served(scope)}
-        ORDER BY d.scheduledDate DESC LIMIT 1) AS lastServed
+      SELECT c.id, ${latestServed(scope, sql`villageSetId`, sql`d.scheduledDate`)} AS lastServed
       FROM VillageSet c`
     : sql`
       SELECT d.villageSetId AS id, MAX(d.scheduledDate) AS lastServed
