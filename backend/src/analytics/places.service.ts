@@ -60,7 +60,7 @@ function reachedVillages(scope: Scope): Sql {
       FROM VillageSet c`
     : sql`
       SELECT d.villageSetId AS id, MAX(d.scheduledDate) AS lastServed
-      FROM Delivery d WHERE ${served(scope)} GROUP BY d.villageSetId`;
+      FROM Delivery d WHERE ${deliveriesIn(scope)} AND ${servedOn(scope.today)} GROUP BY d.villageSetId`;
   return sql`
     SELECT v.id, v.name, v.nameGu, NULL AS cattleCount, MAX(t.lastServed) AS lastServed
     FROM (${sets}) t

@@ -42,9 +42,11 @@ export const VIEWS: Record<DeliveryView, View> = {
     order: 'soonest',
   },
   missed: {
-    matches: (today) => [
-      sql`d.status IN ${literals(OPEN_STATUSES)} AND d.scheduledDate < ${today}`,
-    ],
+    matches: (today) =>
+      OPEN_STATUSES.map(
+        (status) =>
+          sql`d.status IN ${literals([status])} AND d.scheduledDate < ${today}`,
+      ),
     order: 'soonest',
   },
   history: {

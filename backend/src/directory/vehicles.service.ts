@@ -33,7 +33,7 @@ type VehicleRow = Omit<VehicleDto, 'active'> & { active: number };
 
 const SELECT = sql`
   SELECT v.id, v.vendorId, u.name AS vendorName, v.regNumber, v.type, v.capacityKg, v.driverName, v.driverPhone, v.active,
-    (SELECT MAX(c.day) FROM VehicleChoice c WHERE c.vehicleId = v.id) AS activeDate
+    (SELECT c.day FROM VehicleChoice c WHERE c.vehicleId = v.id ORDER BY c.day DESC LIMIT 1) AS activeDate
   FROM Vehicle v JOIN User u ON u.id = v.vendorId`;
 
 const toVehicle = (row: VehicleRow): VehicleDto => ({

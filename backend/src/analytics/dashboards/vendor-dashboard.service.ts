@@ -98,7 +98,7 @@ export class VendorDashboard {
     const row = await this.db.firstRow<
       LoadVehicleDto & { lastDay: Day | null }
     >(sql`
-      SELECT v.id, v.regNumber, v.capacityKg, (SELECT MAX(c.day) FROM VehicleChoice c WHERE c.vehicleId = v.id) AS lastDay
+      SELECT v.id, v.regNumber, v.capacityKg, (SELECT c.day FROM VehicleChoice c WHERE c.vehicleId = v.id ORDER BY c.day DESC LIMIT 1) AS lastDay
       FROM Vehicle v WHERE v.vendorId = ${caller.id} AND v.active = 1 ORDER BY lastDay DESC, v.capacityKg DESC, v.id LIMIT 1`);
     if (!row) return null;
     const { lastDay, ...vehicle } = row;
