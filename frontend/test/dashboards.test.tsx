@@ -6,8 +6,6 @@ import { Change } from '@/components/dashboards/parts/Change';
 import { chooseLanguage } from '@/services/language';
 import { colors, tints } from '@/styles/theme';
 
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
-
 const HIDDEN = { includeHiddenElements: true };
 const COLOR = '#123456';
 
@@ -94,7 +92,6 @@ it.each([
   [12, 10, 'down', 'Up from 10', tints.trouble.ink],
   [8, 10, 'down', 'Down from 10', tints.done.ink],
   [10.2, 10, 'up', 'Before: 10', colors.quiet],
-  [10, null, 'up', 'Before: –', colors.quiet],
 ] as const)(
   'words %s after %s, where %s is better, as "%s"',
   (now, before, better, words, color) => {
@@ -104,3 +101,8 @@ it.each([
     expect(screen.getByText(words)).toHaveStyle({ color });
   },
 );
+
+test('shows no change when there is no earlier figure', () => {
+  render(<Change now={10} before={null} show={String} />);
+  expect(screen.toJSON()).toBeNull();
+});

@@ -22,7 +22,6 @@ import { phone, takePicture, wipePhone } from './support/phone';
 // In these stand-ins a picture's content is words that say what it shows.
 const mockCaptureScreen = jest.fn();
 const mockCaptureView = jest.fn();
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
 jest.mock('react-native-view-shot', () => ({
   captureScreen: () => mockCaptureScreen(),
   captureRef: () => mockCaptureView(),

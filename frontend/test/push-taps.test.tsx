@@ -9,8 +9,6 @@ import { refusal, serve, sessionOf } from './support/network';
 import { wipePhone } from './support/phone';
 import { tray, wipeTray } from './support/tray';
 
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
-
 let posted: string[];
 
 async function signIn(role: string) {

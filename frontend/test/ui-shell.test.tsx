@@ -13,8 +13,6 @@ import { saveSession } from '@/services/session/sessionStore';
 import { refusal, serve, sessionOf } from './support/network';
 import { setConnected, wipePhone } from './support/phone';
 
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
-
 async function openAs(role: string, initialUrl = '/') {
   wipePhone();
   chooseLanguage('en');

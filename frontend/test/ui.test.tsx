@@ -21,9 +21,6 @@ import { guOffice } from '@/locales/gu/office';
 import { i18n } from '@/services/i18n';
 import { colors, fodderTints, fonts, tints } from '@/styles/theme';
 
-// Icons load their font after the test has drawn them.
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
-
 beforeEach(() => i18n.changeLanguage('en'));
 afterEach(() => jest.useRealTimers());
 

@@ -15,7 +15,6 @@ import { wipePhone } from './support/phone';
 import { locate, resetSensors, sensors } from './support/sensors';
 import { shed } from './support/trips';
 
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => () => null);
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: {},
   ImageManipulator: {
