@@ -90,7 +90,7 @@ export class MysqlEngine implements Engine {
       adapter: new PrismaMariaDb(driverUrl(url)),
     });
     this.readers = readerPool(url, 10);
-    this.longReaders = readerPool(url, 3, 30_000);
+    this.longReaders = readerPool(url, 6, 30_000);
   }
 
   rows(query: Sql): Promise<unknown[]> {
