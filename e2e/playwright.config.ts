@@ -6,6 +6,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   forbidOnly: true,
+  fullyParallel: true,
   reporter: 'list',
   use: { launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
 });

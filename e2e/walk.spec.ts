@@ -28,13 +28,12 @@ const ENGLISH_ON: [string, RegExp][] = [
 ];
 
 const test = base.extend<any, any>({
-  busy: [
-    async ({ runningServer }, provide) => {
-      await runningServer.setTime(Date.parse(START) - 600_000);
-      await provide(await busyTeam(runningServer));
-    },
-    { scope: 'worker' },
-  ],
+  busy: async ({ server }, provide) => {
+    await server.setTime(Date.parse(START) - 600_000);
+    const busy = await busyTeam(server);
+    await server.setTime(START);
+    await provide(busy);
+  },
 
   /** Opens the app in Gujarati, and fails the test on any screen that is looked at and found wanting. */
   walker: async ({ busy, server, openApp }, provide) => {

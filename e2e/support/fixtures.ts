@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { ServerProcess } from '../../backend/test/support/server-process';
+import { SmsGateway } from '../../backend/test/support/sms-gateway';
 import { emptyStorage } from '../../backend/test/support/storage';
 
 export { expect };
@@ -37,24 +38,33 @@ export async function goOffline(page) {
   await page.context().setOffline(true);
 }
 
-export const test = base.extend<any, any>({
-  /** The built server, in UTC, on an empty database. One per worker. */
-  runningServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-    async ({}, provide) => {
-      const storage = await emptyStorage();
-      const server = await ServerProcess.start(storage.settings);
-      await provide(server);
-      await server.stop();
-      await storage.remove();
-    },
-    { scope: 'worker' },
-  ],
+/** The built server, in UTC, on an empty database, with its clock at START. */
+async function withServer(work, settings = {}) {
+  const storage = await emptyStorage();
+  const server = await ServerProcess.start({
+    ...storage.settings,
+    ...settings,
+  });
+  await server.setTime(START);
+  await work(server);
+  await server.stop();
+  await storage.remove();
+}
 
-  /** Its clock is back at START. Move it with `setTime` before opening the app. */
-  server: async ({ runningServer }, provide) => {
-    await runningServer.setTime(START);
-    await provide(runningServer);
+export const test = base.extend<any, any>({
+  /** Production has no samples: only the first admin and the four fodder types. */
+  mode: ['trial', { option: true }],
+
+  /** Each test has its own. Move its clock with `setTime` before opening the app. */
+  server: async ({ mode }, provide) => {
+    if (mode === 'trial') return withServer(provide);
+    const gateway = await SmsGateway.start();
+    const { codeSentBy, settings } = gateway;
+    await withServer(
+      (server) => provide(Object.assign(server, { codeSentBy })),
+      settings,
+    );
+    gateway.close();
   },
 
   team: async ({ server }, provide) => provide(await server.newTeam()),

@@ -73,7 +73,14 @@ export class VehiclesService extends RecordKeeper<'Vehicle', VehicleBody> {
     );
     return readPage(
       this.db,
-      { select: SELECT, where, keys: [['v.id', 'id']] },
+      {
+        select: SELECT,
+        where,
+        keys: [
+          ['v.regNumber', 'regNumber'],
+          ['v.id', 'id'],
+        ],
+      },
       query,
       toVehicle,
     );

@@ -1,4 +1,5 @@
 import { ServerProcess } from '../support/server-process';
+import { SmsGateway } from '../support/sms-gateway';
 import { emptyStorage } from '../support/storage';
 
 const cleanUps = [];
@@ -21,6 +22,12 @@ export async function serve(settings) {
   const server = await ServerProcess.start(settings);
   afterThisTest(() => server.stop('SIGKILL'));
   return server;
+}
+
+export async function smsGateway() {
+  const gateway = await SmsGateway.start();
+  afterThisTest(() => gateway.close());
+  return gateway;
 }
 
 /** Listens on a free loopback port until the test ends, and gives the port. */

@@ -1,34 +1,10 @@
 import { rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
 import { ok } from '../support/actor';
 import { ADMIN_PHONE, wrongCode } from '../support/programme';
 import { fodder, printed } from '../support/server-process';
-import { listen, newInstallation, serve } from './installations';
-
-const KEYS = { TOKEN_SECRET: 't'.repeat(32), CODE_KEY: 'c'.repeat(32) };
-
-async function smsGateway() {
-  const gateway = { status: 200, received: [], settings: {} };
-  const port = await listen(
-    createServer(async (request, response) => {
-      gateway.received.push({
-        authorization: request.headers.authorization,
-        ...(await json(request)),
-      });
-      response.writeHead(gateway.status, { Connection: 'close' }).end();
-    }),
-  );
-  gateway.settings = {
-    NODE_ENV: 'production',
-    ...KEYS,
-    ADMIN_PHONE,
-    SMS_GATEWAY_URL: `http://127.0.0.1:${port}/send`,
-    SMS_GATEWAY_TOKEN: 'letmein',
-  };
-  return gateway;
-}
+import { listen, newInstallation, serve, smsGateway } from './installations';
 
 async function expectRefusal(settings, remedy) {
   const { status, text } = await fodder(['start'], settings);
@@ -83,10 +59,7 @@ test('the app, the back office and Swagger are served, with security headers', a
 test('production sends codes through the gateway, makes no samples, and logs no secret', async () => {
   const gateway = await smsGateway();
   const server = await serve(await newInstallation(gateway.settings));
-  server.codeSentBy = async (_, send) => (
-    await send(),
-    gateway.received.at(-1).code
-  );
+  server.codeSentBy = gateway.codeSentBy;
 
   expect(await (await server.admin()).all('/admin/users')).toMatchObject([
     { phone: ADMIN_PHONE },
@@ -135,7 +108,7 @@ test('production names what it lacks', async () => {
   await Promise.all([
     expectRefusal({ ...settings, CODE_KEY: '' }, 'CODE_KEY'),
     expectRefusal(
-      { ...settings, TOKEN_SECRET: KEYS.CODE_KEY },
+      { ...settings, TOKEN_SECRET: settings.CODE_KEY },
       'two different values',
     ),
     expectRefusal({ ...settings, SMS_GATEWAY_URL: '' }, 'SMS_GATEWAY_URL'),
