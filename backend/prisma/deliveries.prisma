@@ -110,12 +110,12 @@ model Delivery {
   receivedMilli   Int?
   acceptedMilli   Int?
   deliveredAt     DateTime?
-  /// The day of the code check.
-  deliveredDay    String?        @db.Char(10)
   /// The day of the fodder photo, if its position raised no warning.
   trustedPhotoDay String?        @db.Char(10)
   /// See rules/warnings.ts.
   warningBits     Int            @default(0)
+  /// See rules/delivery-facts.ts.
+  factBits        Int            @default(0)
   firstReviewedAt DateTime?
   everFlagged     Boolean        @default(false)
   flagComment     String?        @db.VarChar(1000)
@@ -123,7 +123,6 @@ model Delivery {
   verifiedAt      DateTime?
   cancelReason    CancelReason?
   cancelledAt     DateTime?
-  cancelledDay    String?        @db.Char(10)
 
   request FodderRequest   @relation(fields: [requestId], references: [id])
   shed    Shed            @relation(fields: [shedId, supervisorId], references: [id, supervisorId], onUpdate: Cascade)
@@ -143,8 +142,8 @@ model Delivery {
   @@index([status, scheduledDate])
   @@index([scheduledDate])
   @@index([villageSetId, scheduledDate])
-  // Holds all that the figures read, so that a year's are summed without the table.
-  @@index([scheduledDate, status, unit, quantityMilli, receivedMilli, acceptedMilli, deliveredDay, warningBits, everFlagged, fodderTypeId, deliveredAt, firstReviewedAt, trustedPhotoDay, cancelReason, cancelledDay], map: "Delivery_figures_idx")
+  // Holds all that the programme's figures read, with alike deliveries side by side: they are summed with no sort.
+  @@index([scheduledDate, status, unit, fodderTypeId, factBits, warningBits, quantityMilli, receivedMilli, acceptedMilli, deliveredAt, firstReviewedAt, villageSetId], map: "Delivery_figures_idx")
 }
 
 /// The shed's copy of a code, encrypted. It exists while the delivery is open.

@@ -312,3 +312,27 @@ describe('the made-up programme', () => {
     ).rejects.toThrow(/empty database/);
   });
 });
+
+test("the programme's reach has each shed's last served day, however long ago in the period", async () => {
+  const period = { from: addDays(server.today(), -65), to: server.today() };
+  const lastDays = [];
+  for (const fodderTypeId of choices.fodderTypeId) {
+    const query = { ...period, fodderTypeId };
+    const latestFirst = await actors.admin.all('/analytics/deliveries', {
+      ...query,
+      figure: 'served',
+    });
+    const expected = Object.fromEntries(
+      latestFirst.reverse().map((row) => [row.shedId, row.scheduledDate]),
+    );
+    const sheds = await actors.admin.all('/analytics/reach', {
+      ...query,
+      of: 'sheds',
+    });
+    expect(sheds.map(({ id, lastServed }) => [id, lastServed]).sort()).toEqual(
+      Object.entries(expected).sort(),
+    );
+    lastDays.push(...Object.values(expected));
+  }
+  expect(lastDays.some((day) => day < addDays(period.to, -7))).toBe(true);
+});

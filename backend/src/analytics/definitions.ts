@@ -1,19 +1,18 @@
 // Every figure, once. Sums and the lists behind them are both built from these.
 import type { Day } from '#rules/days';
+import { type DeliveryFact, factBit } from '#rules/delivery-facts';
 import { UNITS } from '#rules/enums';
-import {
-  type CountFigure,
-  IN_FULL_PERCENT,
-  type QuantityFigure,
-} from '#rules/figures';
+import { type CountFigure, type QuantityFigure } from '#rules/figures';
 import { KG_PER_UNIT } from '#rules/quantities';
 import { ARRIVED_STATUSES, OPEN_STATUSES } from '#rules/transitions';
 import { warningBits } from '#rules/warnings';
 import { literals, raw, sql, type Sql } from '../database/sql';
 
-export const constant = (value: number): Sql => raw(String(value));
+const constant = (value: number): Sql => raw(String(value));
 
-// On `d`: a delivery, or a group of them with one status, unit and fodder.
+// On `d`: a delivery, or a group of them that are alike in these columns and
+// lie on the same side of today.
+export const ALIKE = sql`d.status, d.unit, d.fodderTypeId, d.factBits, d.warningBits`;
 const ARRIVED = sql`d.status IN ${literals(ARRIVED_STATUSES)}`;
 export const OPEN = sql`d.status IN ${literals(OPEN_STATUSES)}`;
 export const IN_BUNDLES = sql`(d.unit = 'bundle')`;
@@ -33,53 +32,33 @@ export const AMOUNTS = {
 };
 export type Amounts = typeof AMOUNTS;
 
-const EXCUSED = sql`(d.status = 'cancelled' AND (d.cancelReason IN ('late_approval', 'shed_declined')
-  OR (d.cancelReason = 'other' AND d.cancelledDay <= d.scheduledDate)))`;
+const is = (fact: DeliveryFact): Sql =>
+  sql`(d.factBits & ${constant(factBit(fact))}) > 0`;
 
-export type Facts = Record<
-  | 'excused'
-  | 'due'
-  | 'notEmpty'
-  | 'onItsDay'
-  | 'inFull'
-  | 'varied'
-  | 'everFlagged'
-  | 'warned',
-  Sql
->;
+export const SERVED = sql`${ARRIVED} AND ${is('notEmpty')}`;
 
-/** All that the figures ask of one delivery, besides its status, unit and fodder. */
-export function factsOn(today: Day): Facts {
-  return {
-    excused: EXCUSED,
-    due: sql`(${ARRIVED} OR (d.scheduledDate < ${today} AND NOT ${EXCUSED})
-      OR (d.scheduledDate = ${today} AND d.status = 'cancelled' AND d.cancelReason IN ('vendor_failed', 'proof_rejected')))`,
-    notEmpty: sql`${COUNTED} > 0`,
-    onItsDay: sql`(d.deliveredDay = d.scheduledDate OR d.trustedPhotoDay = d.scheduledDate)`,
-    inFull: sql`${COUNTED} * 100 >= d.quantityMilli * ${constant(IN_FULL_PERCENT)}`,
-    varied: sql`(d.warningBits & ${constant(warningBits(['quantity_variance']))}) > 0`,
-    everFlagged: sql`d.everFlagged = 1`,
-    warned: sql`d.warningBits > 0`,
-  };
+function dueOn(today: Day): Sql {
+  return sql`(${ARRIVED} OR (d.scheduledDate < ${today} AND NOT (${is('excused')}))
+    OR (d.scheduledDate = ${today} AND ${is('blamed')}))`;
 }
 
 /** The deliveries that each count counts. */
-export function countConditions(is: Facts): Record<CountFigure, Sql> {
-  const served = sql`${ARRIVED} AND ${is.notEmpty}`;
-  const onTime = sql`${served} AND ${is.onItsDay}`;
+export function countConditions(today: Day): Record<CountFigure, Sql> {
+  const due = dueOn(today);
+  const onTime = sql`${SERVED} AND ${is('onItsDay')}`;
   return {
     total: sql`1 = 1`,
-    due: is.due,
+    due,
     arrived: ARRIVED,
-    missed: sql`${is.due} AND NOT (${ARRIVED})`,
-    excused: is.excused,
-    served,
+    missed: sql`${due} AND NOT (${ARRIVED})`,
+    excused: is('excused'),
+    served: SERVED,
     onTime,
-    onTimeInFull: sql`${onTime} AND ${is.inFull}`,
-    varied: sql`${ARRIVED} AND ${is.varied}`,
-    everFlagged: is.everFlagged,
-    reviewed: sql`(d.status = 'verified' OR ${is.everFlagged})`,
-    warned: is.warned,
+    onTimeInFull: sql`${onTime} AND ${is('inFull')}`,
+    varied: sql`${ARRIVED} AND (d.warningBits & ${constant(warningBits(['quantity_variance']))}) > 0`,
+    everFlagged: is('everFlagged'),
+    reviewed: sql`(d.status = 'verified' OR ${is('everFlagged')})`,
+    warned: sql`d.warningBits > 0`,
   };
 }
 
@@ -90,8 +69,8 @@ export interface Quantity {
 
 /** The deliveries that each quantity sums, and what each of them adds. */
 export function quantityTerms(
-  is: Facts,
-  { ordered, counted, capped }: Amounts,
+  today: Day,
+  { ordered, counted, capped }: Amounts = AMOUNTS,
 ): Record<QuantityFigure, Quantity> {
   const receivedOf = (category: Sql): Quantity => ({
     where: sql`${ARRIVED} AND d.fodderTypeId IN (SELECT id FROM FodderType WHERE category = ${category})`,
@@ -109,18 +88,14 @@ export function quantityTerms(
       where: sql`${ARRIVED} AND ${ordered} <> ${counted}`,
       amount: sql`(${ordered} - ${counted})`,
     },
-    dueOrdered: { where: is.due, amount: ordered },
+    dueOrdered: { where: dueOn(today), amount: ordered },
     filled: {
-      where: is.due,
+      where: dueOn(today),
       amount: sql`(CASE WHEN ${ARRIVED} THEN ${capped} ELSE 0 END)`,
     },
     dry: receivedOf(sql`'dry'`),
     green: receivedOf(sql`'green'`),
   };
-}
-
-export function servedOn(today: Day): Sql {
-  return countConditions(factsOn(today)).served;
 }
 
 /** Missed, and not yet cancelled. */

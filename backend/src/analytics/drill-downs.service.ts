@@ -12,7 +12,6 @@ import {
   AMOUNTS,
   APPROVED,
   countConditions,
-  factsOn,
   HAS_TURNAROUND,
   IN_BUNDLES,
   overdueOn,
@@ -58,15 +57,14 @@ interface RequestRow extends Pick<FigureRequestDto, 'id' | 'status' | 'unit'> {
 }
 
 function termsOn(today: Day): Record<DeliveryFigure, Quantity> {
-  const facts = factsOn(today);
   const counts = {
-    ...countConditions(facts),
+    ...countConditions(today),
     turnaround: HAS_TURNAROUND,
     overdue: overdueOn(today),
   };
   return {
     ...mapValues(counts, (where) => ({ where, amount: AMOUNTS.ordered })),
-    ...quantityTerms(facts, AMOUNTS),
+    ...quantityTerms(today),
   };
 }
 

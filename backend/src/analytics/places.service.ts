@@ -1,72 +1,72 @@
 import { Injectable } from '@nestjs/common';
 import { addDays } from '#rules/days';
 import { UNSERVED_DAYS } from '#rules/figures';
-import { lastDays } from '#rules/periods';
+import { lastDays, type Period, upToToday } from '#rules/periods';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../database/database';
-import { allOf, empty, sql, type Sql } from '../database/sql';
-import { OPEN, servedOn } from './definitions';
+import type { Engine } from '../database/engine';
+import { empty, raw, sql, type Sql } from '../database/sql';
+import { OPEN, SERVED } from './definitions';
 import type { PlaceDto, ReachDto } from './dto/figures.dto';
 import {
   deliveriesIn,
   deliveriesOf,
   hasPlaceFilter,
+  isWholeProgramme,
   portions,
   scan,
   type Scope,
   villagesIn,
 } from './scope';
 
+type Column = 'shedId' | 'villageSetId';
+
 export interface Reach extends ReachDto {
   /** The cattle, split among a shed's villages as its quantities are. */
   cattleShare: number;
 }
 
-/** Its sheds and village sets are quicker to try one by one than to find among its deliveries. */
-function isWholeProgramme({
-  caller,
-  shedId,
-  supervisorId,
-  vendorId,
-}: Scope): boolean {
-  return caller.role === 'admin' && !shedId && !supervisorId && !vendorId;
-}
+/** Nearly every shed of a programme is served within a period's last days. */
+const LAST_DAYS = 7;
+
+const byDay = (engine: Engine, column: Column): Sql =>
+  engine.usingIndex(`Delivery_${column}_scheduledDate_idx`);
 
 /**
- * The latest served delivery whose `column` is `c.id`. MariaDB walks back to
- * the period from today, so it is made to walk the index alone, as `k`.
+ * A table of each served shed or village set, as `id`, with its `lastServed`.
+ * Not a subquery for each: MySQL would read all of that one's history.
  */
-function latestServed(scope: Scope, column: Sql, wanted: Sql): Sql {
-  return sql`(
-    SELECT ${wanted} FROM Delivery k CROSS JOIN Delivery d ON d.id = k.id
-    WHERE k.${column} = c.id AND k.scheduledDate BETWEEN ${scope.from} AND ${scope.to}
-      AND ${deliveriesOf(scope)} AND ${servedOn(scope.today)}
-    ORDER BY k.scheduledDate DESC, k.id DESC LIMIT 1)`;
+function lastServed(engine: Engine, scope: Scope, column: Column): Sql {
+  const id = raw(`d.${column}`);
+  const served = (period: Partial<Period>): Sql =>
+    sql`${deliveriesIn({ ...scope, ...period })} AND ${SERVED}`;
+  const grouped = (rows: Sql): Sql =>
+    sql`SELECT ${id} AS id, MAX(d.scheduledDate) AS lastServed FROM ${rows} GROUP BY ${id}`;
+  const { from } = lastDays(LAST_DAYS, upToToday(scope, scope.today).to);
+  if (!isWholeProgramme(scope) || from <= scope.from)
+    return sql`(${grouped(sql`Delivery d WHERE ${served({})}`)})`;
+
+  const lately = grouped(sql`Delivery d WHERE ${served({ from })}`);
+  const earlier = grouped(sql`
+    (SELECT c.id FROM ${raw(column === 'shedId' ? 'Shed' : 'VillageSet')} c EXCEPT SELECT id FROM (${lately}) l) rest
+    CROSS JOIN Delivery d ${byDay(engine, column)} ON ${id} = rest.id
+    WHERE ${served({ to: addDays(from, -1) })}`);
+  return sql`(${lately} UNION ALL ${earlier})`;
 }
 
 /** Each shed's latest served delivery, as `latest`. */
-function reachedSheds(scope: Scope): Sql {
-  const candidates = isWholeProgramme(scope)
-    ? sql`Shed`
-    : sql`(SELECT d.shedId AS id FROM Delivery d WHERE ${deliveriesIn(scope)} GROUP BY d.shedId)`;
-  return sql`${candidates} c
-    JOIN Delivery latest ON latest.id = ${latestServed(scope, sql`shedId`, sql`d.id`)}`;
+function reachedSheds(engine: Engine, scope: Scope): Sql {
+  return sql`${lastServed(engine, scope, 'shedId')} c JOIN Delivery latest ON latest.id = (
+    SELECT MAX(d.id) FROM Delivery d ${byDay(engine, 'shedId')}
+    WHERE d.shedId = c.id AND d.scheduledDate = c.lastServed AND ${deliveriesOf(scope)} AND ${SERVED})`;
 }
 
-function reachedVillages(scope: Scope): Sql {
-  const sets = isWholeProgramme(scope)
-    ? sql`
-      SELECT c.id, ${latestServed(scope, sql`villageSetId`, sql`d.scheduledDate`)} AS lastServed
-      FROM VillageSet c`
-    : sql`
-      SELECT d.villageSetId AS id, MAX(d.scheduledDate) AS lastServed
-      FROM Delivery d WHERE ${deliveriesIn(scope)} AND ${servedOn(scope.today)} GROUP BY d.villageSetId`;
+function reachedVillages(engine: Engine, scope: Scope): Sql {
   return sql`
     SELECT v.id, v.name, v.nameGu, NULL AS cattleCount, MAX(t.lastServed) AS lastServed
-    FROM (${sets}) t
-    JOIN VillageSetMember m ON m.setId = t.id JOIN Village v ON v.id = m.villageId
-    WHERE ${villagesIn(scope)}
-    GROUP BY v.id, v.name, v.nameGu HAVING MAX(t.lastServed) IS NOT NULL`;
+    FROM ${lastServed(engine, scope, 'villageSetId')} t
+      CROSS JOIN VillageSetMember m ON m.setId = t.id JOIN Village v ON v.id = m.villageId
+    WHERE ${villagesIn(scope)} GROUP BY v.id, v.name, v.nameGu`;
 }
 
 /** The sheds and villages that got fodder, and the sheds that go without. */
@@ -82,8 +82,8 @@ export class Places {
       sql`
         SELECT COUNT(*) AS sheds, COALESCE(SUM(latest.cattleCount), 0) AS cattle,
           COALESCE(SUM(latest.cattleCount ${isSplit ? sql`* p.fraction` : empty}), 0) AS cattleShare,
-          (SELECT COUNT(*) FROM (${reachedVillages(scope)}) reached) AS villages
-        FROM ${reachedSheds(scope)}
+          (SELECT COUNT(*) FROM (${reachedVillages(this.db.engine, scope)}) reached) AS villages
+        FROM ${reachedSheds(this.db.engine, scope)}
         ${isSplit ? sql`LEFT JOIN ${portions(scope)} p ON p.setId = latest.villageSetId` : empty}`,
     );
     return reach as Reach;
@@ -94,25 +94,25 @@ export class Places {
       this.db,
       scope,
       of === 'villages'
-        ? sql`${reachedVillages(scope)} ORDER BY v.name, v.id`
+        ? sql`${reachedVillages(this.db.engine, scope)} ORDER BY v.name, v.id`
         : sql`
           SELECT s.id, s.name, s.nameGu, latest.cattleCount, latest.scheduledDate AS lastServed
-          FROM ${reachedSheds(scope)} LEFT JOIN Shed s ON s.id = c.id ORDER BY s.name, s.id`,
+          FROM ${reachedSheds(this.db.engine, scope)} LEFT JOIN Shed s ON s.id = c.id ORDER BY s.name, s.id`,
     );
   }
 
   /** As of today, whatever the period. Those that have waited longest come first. */
   unserved({ caller, today }: Scope): Promise<PlaceDto[]> {
-    const ofShed = sql`FROM Delivery d WHERE d.shedId = s.id`;
-    const where = allOf(
-      visibleTo(caller, 's', 'id'),
-      sql`s.active = 1`,
-      sql`NOT EXISTS (SELECT 1 ${ofShed} AND d.scheduledDate BETWEEN ${lastDays(UNSERVED_DAYS, today).from} AND ${today} AND ${servedOn(today)})`,
-      sql`NOT EXISTS (SELECT 1 ${ofShed} AND d.scheduledDate BETWEEN ${today} AND ${addDays(today, UNSERVED_DAYS)} AND ${OPEN})`,
-    );
+    const provided = sql`
+      SELECT d.shedId FROM Delivery d WHERE ${visibleTo(caller, 'd')}
+        AND d.scheduledDate BETWEEN ${lastDays(UNSERVED_DAYS, today).from} AND ${addDays(today, UNSERVED_DAYS)}
+        AND CASE WHEN ${OPEN} THEN d.scheduledDate >= ${today} ELSE ${SERVED} END`;
     return this.db.rows(sql`
       SELECT s.id, s.name, s.nameGu, s.cattleCount,
-        (SELECT d.scheduledDate ${ofShed} AND ${servedOn(today)} ORDER BY d.scheduledDate DESC LIMIT 1) AS lastServed
-      FROM Shed s WHERE ${where} ORDER BY lastServed, s.name, s.id`);
+        (SELECT d.scheduledDate FROM Delivery d ${byDay(this.db.engine, 'shedId')}
+          WHERE d.shedId = s.id AND ${SERVED} ORDER BY d.scheduledDate DESC LIMIT 1) AS lastServed
+      FROM (SELECT s.id FROM Shed s WHERE ${visibleTo(caller, 's', 'id')} AND s.active = 1 EXCEPT ${provided}) unserved
+        JOIN Shed s ON s.id = unserved.id
+      ORDER BY lastServed, s.name, s.id`);
   }
 }

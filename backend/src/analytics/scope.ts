@@ -53,6 +53,15 @@ export function scan<Row>(
     : db.rows<Row>(query);
 }
 
+export function isWholeProgramme({
+  caller,
+  shedId,
+  supervisorId,
+  vendorId,
+}: Scope): boolean {
+  return caller.role === 'admin' && !shedId && !supervisorId && !vendorId;
+}
+
 export function hasPlaceFilter({ villageId, district }: Scope): boolean {
   return Boolean(villageId || district);
 }

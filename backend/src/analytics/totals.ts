@@ -11,16 +11,22 @@ import {
 import { seesWarnings } from '../access/visibility';
 import { empty, join, raw, sql, type Sql } from '../database/sql';
 import {
+  ALIKE,
   AMOUNTS,
-  constant,
+  type Amounts,
   countConditions,
-  factsOn,
   IN_BUNDLES,
   quantityTerms,
   UNIT_FACTOR,
 } from './definitions';
 import type { FiguresDto, QuantitiesDto, RateDto } from './dto/figures.dto';
-import { deliveriesIn, hasPlaceFilter, portions, type Scope } from './scope';
+import {
+  deliveriesIn,
+  hasPlaceFilter,
+  isWholeProgramme,
+  portions,
+  type Scope,
+} from './scope';
 
 export type TotalsRow = { id: string } & Record<string, unknown>;
 
@@ -40,12 +46,12 @@ const KEYS: Partial<Record<Dimension, Sql>> = {
 
 export function mapValues<Key extends string, From, To>(
   record: Record<Key, From>,
-  change: (value: From, key: Key, index: number) => To,
+  change: (value: From, key: Key) => To,
 ): Record<Key, To> {
   return Object.fromEntries(
-    Object.entries<From>(record).map(([key, value], index) => [
+    Object.entries<From>(record).map(([key, value]) => [
       key,
-      change(value, key as Key, index),
+      change(value, key as Key),
     ]),
   ) as Record<Key, To>;
 }
@@ -60,50 +66,73 @@ function recordOf<Key extends string, Value>(
   >;
 }
 
+/** These follow from the columns that lead the figures' index. */
+const INDEXED: (Dimension | undefined)[] = [
+  undefined,
+  'fodder',
+  'day',
+  'month',
+];
+
+const amountsAs = (column: (name: keyof Amounts) => Sql): Sql =>
+  join(
+    Object.values(
+      mapValues(AMOUNTS, (_, name) => sql`${column(name)} AS ${raw(name)}`),
+    ),
+  );
+
+const SUMMED = mapValues(AMOUNTS, (_, name) => raw(`d.${name}`));
+
+/** Its amounts are in thousandths of a kilogram or a bundle. */
 function groupsOfAlike(
   scope: Scope,
-  key: Sql | undefined,
+  by: Dimension | undefined,
   isSplit: boolean,
 ): Sql {
-  const facts = Object.values(factsOn(scope.today)).map(
-    (fact, bit) => sql`CASE WHEN ${fact} THEN ${constant(1 << bit)} ELSE 0 END`,
-  );
-  const sums = Object.entries(AMOUNTS).map(
-    ([name, amount]) => sql`SUM(${amount}) AS ${raw(name)}`,
-  );
-  const columns = sql`d.status, d.unit, d.fodderTypeId ${isSplit ? sql`, d.villageSetId` : empty}`;
+  const { today } = scope;
+  const key = by && KEYS[by];
+  const columns = sql`${ALIKE} ${isSplit ? sql`, d.villageSetId` : empty}`;
+  const deliveries = sql`Delivery d WHERE ${deliveriesIn(scope)}`;
+  // Gathered day by day first, in the index's own order, a year needs no sort.
+  const [from, count, amounts] =
+    isWholeProgramme(scope) && !isSplit && INDEXED.includes(by)
+      ? [
+          sql`(
+            SELECT d.scheduledDate, ${ALIKE}, COUNT(*) AS deliveries, ${amountsAs((name) => sql`SUM(${AMOUNTS[name]})`)}
+            FROM ${deliveries} GROUP BY d.scheduledDate, ${ALIKE}) d`,
+          sql`SUM(d.deliveries)`,
+          SUMMED,
+        ]
+      : [deliveries, sql`COUNT(*)`, AMOUNTS];
   return sql`
-    SELECT ${join(facts, ' + ')} AS facts, ${key ? sql`${key} AS id,` : empty} ${columns}, COUNT(*) AS deliveries, ${join(sums)}
-    FROM Delivery d WHERE ${deliveriesIn(scope)}
-    GROUP BY ${key ? sql`2,` : empty} 1, ${columns}`;
+    SELECT ${key ? sql`${key} AS id,` : empty} ${columns}, MAX(d.scheduledDate) AS scheduledDate,
+      ${count} AS deliveries, ${amountsAs((name) => sql`SUM(${amounts[name]}) * 1e0 * ${UNIT_FACTOR}`)}
+    FROM ${from}
+    GROUP BY ${key ? sql`1,` : empty} ${columns}, (d.scheduledDate < ${today}) + (d.scheduledDate <= ${today})`;
 }
 
 /** One row, or one for each `id` of the dimension that has deliveries. */
 export function totalsQuery(scope: Scope, by?: Dimension): Sql {
   const place = by && PLACES[by];
   const isSplit = Boolean(place) || hasPlaceFilter(scope);
-  const facts = mapValues(
-    factsOn(scope.today),
-    (_, __, bit) => sql`(d.facts & ${constant(1 << bit)}) > 0`,
-  );
-  if (!seesWarnings(scope.caller)) facts.warned = sql`1 = 0`;
-  const amounts = mapValues(AMOUNTS, (_, name) => raw(`d.${name}`));
+  const conditions = countConditions(scope.today);
+  if (!seesWarnings(scope.caller)) conditions.warned = sql`1 = 0`;
 
-  const counts = Object.entries(countConditions(facts)).map(
+  const counts = Object.entries(conditions).map(
     ([name, where]) =>
       sql`SUM(CASE WHEN ${where} THEN d.deliveries END) AS ${raw(`counts_${name}`)}`,
   );
   const quantities = MEASURES.flatMap((measure) =>
-    Object.entries(quantityTerms(facts, amounts)).map(
+    Object.entries(quantityTerms(scope.today, SUMMED)).map(
       ([name, { where, amount }]) => sql`
         SUM(CASE WHEN ${measure === 'kg' ? sql`NOT` : empty} ${IN_BUNDLES} AND ${where}
-          THEN ${amount} * ${UNIT_FACTOR} * ${isSplit ? sql`p.fraction` : sql`1e0`} END) AS ${raw(`${measure}_${name}`)}`,
+          THEN ${amount} ${isSplit ? sql`* p.fraction` : empty} END) AS ${raw(`${measure}_${name}`)}`,
     ),
   );
   const id = place ? sql`p.place` : sql`d.id`;
   return sql`
     SELECT ${by ? sql`${id} AS id,` : empty} ${join([...counts, ...quantities])}
-    FROM (${groupsOfAlike(scope, by && KEYS[by], isSplit)}) d
+    FROM (${groupsOfAlike(scope, by, isSplit)}) d
     ${isSplit ? sql`JOIN ${portions(scope, place)} p ON p.setId = d.villageSetId` : empty}
     ${by ? sql`GROUP BY ${id}` : empty}`;
 }

@@ -22,6 +22,8 @@ export interface Engine {
   rows(query: Sql): Promise<unknown[]>;
   longRows(query: Sql): Promise<unknown[]>;
   millisecondsBetween(from: Sql, to: Sql): Sql;
+  /** Follows a table's alias, where a planner's estimates would lead it through all of history. */
+  usingIndex(name: string): Sql;
   migrating(
     work: (session: MigrationSession) => Promise<unknown>,
   ): Promise<void>;

@@ -105,6 +105,10 @@ export class MysqlEngine implements Engine {
     return sql`(TIMESTAMPDIFF(MICROSECOND, ${from}, ${to}) DIV 1000)`;
   }
 
+  usingIndex(name: string): Sql {
+    return raw(`FORCE INDEX (${name})`);
+  }
+
   async migrating(
     work: (session: MigrationSession) => Promise<unknown>,
   ): Promise<void> {

@@ -91,6 +91,10 @@ export class SqliteEngine implements Engine {
     return sql`(${to} - ${from})`;
   }
 
+  usingIndex(name: string): Sql {
+    return raw(`INDEXED BY ${name}`);
+  }
+
   async migrating(
     work: (session: MigrationSession) => Promise<unknown>,
   ): Promise<void> {

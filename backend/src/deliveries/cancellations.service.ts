@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { dayOf } from '#rules/days';
+
 import { type CancelReason, CHOSEN_CANCEL_REASONS } from '#rules/enums';
 import { OPEN_STATUSES } from '#rules/transitions';
 import type { Caller } from '../access/caller';
@@ -69,12 +69,10 @@ export class CancellationsService {
     reason: CancelReason,
     comment?: string,
   ): Promise<void> {
-    const now = this.clock.now();
     const data = {
       status: 'cancelled',
       cancelReason: reason,
-      cancelledAt: now,
-      cancelledDay: dayOf(now),
+      cancelledAt: this.clock.now(),
     } as const;
     await this.lifecycle.move(tx, caller, deliveries, data, {
       type: 'cancelled',

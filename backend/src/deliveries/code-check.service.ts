@@ -143,7 +143,7 @@ export class CodeCheckService {
         ...vehicleColumns(vehicle),
         receivedMilli: toMilli(received),
         deliveredAt: now,
-        deliveredDay: dayOf(now),
+
         trustedPhotoDay: isPositionTrusted ? dayOf(fodder.takenAt) : null,
         warningBits: delivery.warningBits | warningBits(warnings),
       },

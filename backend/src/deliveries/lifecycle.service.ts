@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { factBitsOf } from '#rules/delivery-facts';
 import type { DeliveryStatus } from '#rules/enums';
 import { canMove, OPEN_STATUSES } from '#rules/transitions';
 import type { Caller } from '../access/caller';
@@ -77,13 +78,17 @@ export class Lifecycle {
     happening: Happening,
   ): Promise<void> {
     for (const delivery of deliveries) requireMove(delivery, data.status);
-    const ids = { in: deliveries.map((delivery) => delivery.id) };
+    const ids = deliveries.map((delivery) => delivery.id);
     const staysOpen = OPEN_STATUSES.includes(data.status);
 
-    await tx.delivery.updateMany({
-      where: { id: ids },
-      data: staysOpen ? data : { ...data, otpHash: null },
-    });
+    const bits = deliveries.map((each) => factBitsOf({ ...each, ...data }));
+    for (const factBits of new Set(bits))
+      await tx.delivery.updateMany({
+        where: {
+          id: { in: ids.filter((_, index) => bits[index] === factBits) },
+        },
+        data: { ...data, factBits, ...(!staysOpen && { otpHash: null }) },
+      });
     await this.events.record(
       tx,
       caller,
@@ -92,7 +97,7 @@ export class Lifecycle {
     );
     if (staysOpen) return;
 
-    await tx.deliveryCode.deleteMany({ where: { deliveryId: ids } });
+    await tx.deliveryCode.deleteMany({ where: { deliveryId: { in: ids } } });
     for (const requestId of new Set(
       deliveries.map((delivery) => delivery.requestId),
     )) {

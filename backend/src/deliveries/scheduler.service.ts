@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { type Day, dayOf } from '#rules/days';
+import { factBitsOf } from '#rules/delivery-facts';
 import type { Caller } from '../access/caller';
 import { Clock } from '../config/clock';
 import { CodeCipher, randomCode } from '../config/code-cipher';
@@ -81,10 +82,11 @@ export class Scheduler {
         status: 'cancelled',
         cancelReason: 'late_approval',
         cancelledAt: now,
-        cancelledDay: today,
       } as const;
       await tx.delivery.createMany({
-        data: past.map((delivery) => ({ ...delivery, ...shared, ...late })),
+        data: past
+          .map((delivery) => ({ ...delivery, ...shared, ...late }))
+          .map((row) => ({ ...row, factBits: factBitsOf(row) })),
       });
       await this.events.record(tx, caller, past.map(aboutDelivery), {
         type: 'cancelled',
@@ -107,20 +109,26 @@ export class Scheduler {
     requestId: string,
     vendor: User,
   ): Promise<void> {
-    const where = {
-      requestId,
-      status: 'scheduled',
-      scheduledDate: { gte: this.clock.today() },
-      vendorId: { not: vendor.id },
-    } as const;
-    const moved = await tx.delivery.findMany({
-      where,
-      orderBy: { scheduledDate: 'asc' },
-    });
+    // Picked here: given these conditions, SQLite reads every scheduled delivery.
+    const today = this.clock.today();
+    const moved = (
+      await tx.delivery.findMany({
+        where: { requestId },
+        orderBy: { scheduledDate: 'asc' },
+      })
+    ).filter(
+      ({ status, scheduledDate, vendorId }) =>
+        status === 'scheduled' &&
+        scheduledDate >= today &&
+        vendorId !== vendor.id,
+    );
     const [first] = moved;
     if (!first) throw new ApiError('illegal_transition');
 
-    await tx.delivery.updateMany({ where, data: { vendorId: vendor.id } });
+    await tx.delivery.updateMany({
+      where: { id: { in: moved.map(({ id }) => id) } },
+      data: { vendorId: vendor.id },
+    });
     const detail = { vendorId: vendor.id, vendorName: vendor.name };
     await this.events.record(
       tx,

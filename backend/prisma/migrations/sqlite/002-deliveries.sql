@@ -59,9 +59,9 @@ CREATE TABLE "Delivery" (
   "receivedMilli" INTEGER,
   "acceptedMilli" INTEGER,
   "deliveredAt" DATETIME,
-  "deliveredDay" TEXT,
   "trustedPhotoDay" TEXT,
   "warningBits" INTEGER NOT NULL DEFAULT 0,
+  "factBits" INTEGER NOT NULL DEFAULT 0,
   "firstReviewedAt" DATETIME,
   "everFlagged" BOOLEAN NOT NULL DEFAULT false,
   "flagComment" TEXT,
@@ -69,7 +69,6 @@ CREATE TABLE "Delivery" (
   "verifiedAt" DATETIME,
   "cancelReason" TEXT,
   "cancelledAt" DATETIME,
-  "cancelledDay" TEXT,
   PRIMARY KEY ("id"),
   CONSTRAINT "Delivery_requestId_fkey" FOREIGN KEY ("requestId") REFERENCES "FodderRequest" ("id") ON DELETE RESTRICT ON UPDATE CASCADE,
   CONSTRAINT "Delivery_shedId_supervisorId_fkey" FOREIGN KEY ("shedId", "supervisorId") REFERENCES "Shed" ("id", "supervisorId") ON DELETE RESTRICT ON UPDATE CASCADE,
@@ -86,7 +85,7 @@ CREATE INDEX "Delivery_vendorId_status_scheduledDate_idx" ON "Delivery" ("vendor
 CREATE INDEX "Delivery_status_scheduledDate_idx" ON "Delivery" ("status", "scheduledDate");
 CREATE INDEX "Delivery_scheduledDate_idx" ON "Delivery" ("scheduledDate");
 CREATE INDEX "Delivery_villageSetId_scheduledDate_idx" ON "Delivery" ("villageSetId", "scheduledDate");
-CREATE INDEX "Delivery_figures_idx" ON "Delivery" ("scheduledDate", "status", "unit", "quantityMilli", "receivedMilli", "acceptedMilli", "deliveredDay", "warningBits", "everFlagged", "fodderTypeId", "deliveredAt", "firstReviewedAt", "trustedPhotoDay", "cancelReason", "cancelledDay");
+CREATE INDEX "Delivery_figures_idx" ON "Delivery" ("scheduledDate", "status", "unit", "fodderTypeId", "factBits", "warningBits", "quantityMilli", "receivedMilli", "acceptedMilli", "deliveredAt", "firstReviewedAt", "villageSetId");
 
 CREATE TABLE "DeliveryCode" (
   "deliveryId" TEXT NOT NULL,

@@ -6,7 +6,7 @@ import { sql } from '../../database/sql';
 import { DeliveryReader } from '../../deliveries/delivery-reader.service';
 import type { DeliveryDto } from '../../deliveries/dto/delivery.dto';
 import { Breakdowns } from '../breakdowns.service';
-import { countConditions, factsOn, OPEN } from '../definitions';
+import { countConditions, OPEN } from '../definitions';
 import type {
   DayCountsDto,
   RequestCountsDto,
@@ -87,7 +87,7 @@ export class ShedDashboard {
   }
 
   private calendar(scope: Scope): Promise<DayCountsDto[]> {
-    const { arrived, missed, due } = countConditions(factsOn(scope.today));
+    const { arrived, missed, due } = countConditions(scope.today);
     return this.db.rows(sql`
       SELECT d.scheduledDate AS day, COUNT(CASE WHEN ${arrived} THEN 1 END) AS arrived,
         COUNT(CASE WHEN ${missed} THEN 1 END) AS missed, COUNT(CASE WHEN NOT ${due} THEN 1 END) AS coming

@@ -3,7 +3,14 @@ import { type Day, startOfDay } from '#rules/days';
 import { DELIVERY_STATUSES } from '#rules/enums';
 import { visibleTo } from '../../access/visibility';
 import { Database } from '../../database/database';
-import { anyOf, type EpochMs, isoOf, sql, type Sql } from '../../database/sql';
+import {
+  anyOf,
+  literals,
+  type EpochMs,
+  isoOf,
+  sql,
+  type Sql,
+} from '../../database/sql';
 import { VIEWS } from '../../deliveries/views';
 import { overdueOn } from '../definitions';
 import type {
@@ -40,9 +47,11 @@ export class Workload {
 
   async today(scope: Scope): Promise<StatusCountsDto> {
     const counts = DELIVERY_STATUSES.map((status) => [status, 0]);
+    // Naming every status lets the index go straight to the day.
     const rows = await this.db.rows<{ status: string; count: number }>(sql`
       SELECT d.status, COUNT(*) AS count FROM Delivery d
-      WHERE ${deliveriesOf(scope)} AND d.scheduledDate = ${scope.today} GROUP BY d.status`);
+      WHERE ${deliveriesOf(scope)} AND d.scheduledDate = ${scope.today}
+        AND d.status IN ${literals(DELIVERY_STATUSES)} GROUP BY d.status`);
     return Object.fromEntries([
       ...counts,
       ...rows.map(({ status, count }) => [status, count]),

@@ -14,13 +14,7 @@ import {
 } from '../../database/sql';
 import { TABLES } from '../../deliveries/delivery-rows';
 import type { Cell } from '../../http/csv';
-import {
-  AMOUNTS,
-  factsOn,
-  IN_BUNDLES,
-  quantityTerms,
-  UNIT_FACTOR,
-} from '../definitions';
+import { IN_BUNDLES, quantityTerms, UNIT_FACTOR } from '../definitions';
 import { deliveriesIn, hasPlaceFilter, portions, type Scope } from '../scope';
 import { shareFromMilli } from '../totals';
 
@@ -39,10 +33,7 @@ const indiaTime = (instant: EpochMs): string =>
 
 function columnsOf(scope: Scope): Column[] {
   const portion = hasPlaceFilter(scope) ? sql`p.fraction` : sql`1`;
-  const { where, amount } = quantityTerms(
-    factsOn(scope.today),
-    AMOUNTS,
-  ).received;
+  const { where, amount } = quantityTerms(scope.today).received;
   const counted = (measure: Sql): Sql =>
     sql`CASE WHEN ${measure} AND ${where} THEN ${amount} * ${UNIT_FACTOR} * ${portion} END`;
   return [
