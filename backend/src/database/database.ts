@@ -9,6 +9,21 @@ export type { Transaction };
 
 const TRANSACTION_TRIES = 12;
 
+/** A column that only other rows have is null. */
+async function insertRows(
+  tx: Transaction,
+  verb: Sql,
+  table: Prisma.ModelName,
+  rows: object[],
+): Promise<number> {
+  if (rows.length === 0) return 0;
+  const columns = [...new Set(rows.flatMap(Object.keys))];
+  const values = (rows as Record<string, unknown>[]).map(
+    (row) => sql`(${join(columns.map((column) => row[column] ?? null))})`,
+  );
+  return tx.$executeRaw`${verb} INTO ${raw(table)} (${raw(columns.join(', '))}) VALUES ${join(values)}`;
+}
+
 /**
  * Writes go through Prisma, inside `transaction`. Lists and figures go through
  * `rows`, which sees committed data only. Inside a transaction use its `tx`,
@@ -65,18 +80,22 @@ export class Database implements OnApplicationShutdown {
       await tx.$queryRaw`SELECT id FROM ${raw(table)} WHERE id = ${id} ${lockClause}`;
   }
 
-  /** Inserts the rows whose keys are new, and says how many those were. */
-  async insertNew(
+  /** For many rows, which take Prisma's `createMany` longer to plan than to store. */
+  async insert(
     tx: Transaction,
     table: Prisma.ModelName,
-    rows: Record<string, unknown>[],
+    rows: object[],
+  ): Promise<void> {
+    await insertRows(tx, raw('INSERT'), table, rows);
+  }
+
+  /** Inserts the rows whose keys are new, and says how many those were. */
+  insertNew(
+    tx: Transaction,
+    table: Prisma.ModelName,
+    rows: object[],
   ): Promise<number> {
-    const columns = Object.keys(rows[0] ?? {});
-    if (columns.length === 0) return 0;
-    const values = rows.map(
-      (row) => sql`(${join(columns.map((column) => row[column]))})`,
-    );
-    return tx.$executeRaw`${this.engine.insertOrIgnore} INTO ${raw(table)} (${raw(columns.join(', '))}) VALUES ${join(values)}`;
+    return insertRows(tx, this.engine.insertOrIgnore, table, rows);
   }
 
   onApplicationShutdown(): Promise<void> {

@@ -27,7 +27,10 @@ function hasCode(error: unknown, pattern: RegExp): boolean {
 
 /** A deadlock, or a lost race for a unique value: trying again settles either. */
 export function isWriteConflict(error: unknown): boolean {
-  return hasCode(error, /^(P2034|P2002|TransactionWriteConflict)$/);
+  return hasCode(
+    error,
+    /^(P2034|P2002|TransactionWriteConflict|UniqueConstraintViolation)$/,
+  );
 }
 
 const OUTAGE_CODES = [

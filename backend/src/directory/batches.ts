@@ -27,22 +27,22 @@ export interface RowChange<Kept> {
 
 interface Table<Kept> {
   findMany(query: { where: { id: { in: string[] } } }): Promise<Kept[]>;
-  createMany(rows: { data: Kept[] }): Promise<unknown>;
-  updateMany(change: {
-    where: { id: string };
-    data: Partial<Kept>;
-  }): Promise<unknown>;
 }
 
 /** Keeps a statement under both engines' limits on bound values. */
 const BATCH_SIZE = 400;
+/** Each row tries a statement's cases one by one. */
+const CASES_PER_UPDATE = 50;
 
-export function* inBatches<Item>(items: Item[]): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE)
-    yield items.slice(start, start + BATCH_SIZE);
+export function* inBatches<Item>(
+  items: Item[],
+  size = BATCH_SIZE,
+): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size)
+    yield items.slice(start, start + size);
 }
 
-export function tableOf<Name extends Model>(
+function tableOf<Name extends Model>(
   tx: Transaction,
   model: Name,
 ): Table<Records[Name]> {
@@ -84,15 +84,7 @@ export async function updateRows<Name extends Model>(
   model: Name,
   changes: RowChange<Records[Name]>[],
 ): Promise<void> {
-  // Only a form changes a unique value, and a lost race for one is retried only as Prisma reports it.
-  const [only] = changes;
-  if (only && changes.length === 1) {
-    const { id, data } = only;
-    await tableOf(tx, model).updateMany({ where: { id }, data });
-    return;
-  }
-
-  for (const batch of inBatches(changes)) {
+  for (const batch of inBatches(changes, CASES_PER_UPDATE)) {
     const columns = new Set(batch.flatMap(({ data }) => Object.keys(data)));
     const assignments = [...columns].map((column) => {
       const cases = batch.flatMap(({ id, data }) => {

@@ -1,13 +1,7 @@
 import type { Database, Transaction } from '../database/database';
 import { newId } from '../database/ids';
 import { ApiError, found } from '../http/api-error';
-import {
-  lockedRecords,
-  type Model,
-  type Records,
-  tableOf,
-  updateRows,
-} from './batches';
+import { lockedRecords, type Model, type Records, updateRows } from './batches';
 import type { ActiveChange } from './dto/directory.dto';
 
 export type Fields<Body> = Partial<Body> & ActiveChange;
@@ -162,7 +156,7 @@ export abstract class RecordKeeper<Name extends Model, Body> {
     const data = drafts
       .filter(({ before }) => !before)
       .map(({ after }) => after);
-    if (data.length > 0) await tableOf(tx, this.model).createMany({ data });
+    await this.db.insert(tx, this.model, data);
     await updateRows(
       tx,
       this.model,
