@@ -28,6 +28,26 @@ test('each role hears of the steps that concern it, newest first', async () => {
   ]);
 });
 
+test.each([
+  ['Stock exhausted', 'gu', 'કારણ: સ્ટોક ખલાસ છે'],
+  ['સ્ટોક ખલાસ છે', 'en', 'Reason: Stock exhausted'],
+  ['Stock exhausted until May', 'gu', 'કારણ: Stock exhausted until May'],
+])(
+  'a rejection for "%s" reads in %s as "%s"',
+  async (reason, language, ending) => {
+    const { id, version } = await team.request();
+    await ok(
+      team.supervisor.post(`/requests/${id}/decision`, {
+        decision: 'reject',
+        reason,
+        version,
+      }),
+    );
+    const [{ body }] = await team.keeper.all('/notifications', { language });
+    expect(body.split('. ').at(-1)).toBe(ending);
+  },
+);
+
 test('in Gujarati, nothing is left in English', async () => {
   await team.delivery('verified');
   for (const actor of [team.keeper, team.supervisor, team.vendor]) {

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import type { Language } from '#rules/enums';
 import type { Caller } from '../access/caller';
 import { Changes } from '../changes/changes.service';
 import { Database } from '../database/database';
@@ -16,7 +15,6 @@ import { type Facts, type TemplateName, wordNotification } from './wording';
 
 interface NotificationRow {
   id: string;
-  userId: string;
   template: TemplateName;
   refId: string;
   facts: string;
@@ -24,7 +22,7 @@ interface NotificationRow {
   createdAt: EpochMs;
 }
 
-const COLUMNS = sql`id, userId, template, refId, facts, isRead, createdAt`;
+const COLUMNS = sql`id, template, refId, facts, isRead, createdAt`;
 
 /** Stops at 100, so that an inbox that nobody reads costs no more to poll. */
 function unreadCount({ id }: Caller): Sql {
@@ -33,7 +31,7 @@ function unreadCount({ id }: Caller): Sql {
 
 function toNotification(
   row: NotificationRow,
-  language: Language,
+  { id: userId, language }: Pick<Caller, 'id' | 'language'>,
 ): NotificationDto {
   const { type, refKind, title, body } = wordNotification(
     row.template,
@@ -42,7 +40,7 @@ function toNotification(
   );
   return {
     id: row.id,
-    userId: row.userId,
+    userId,
     type,
     refId: row.refId,
     refKind,
@@ -63,6 +61,10 @@ export class InboxService {
   async list(caller: Caller, query: InboxQuery): Promise<InboxPage> {
     // The count rides on each row, since every phone polls this and a second query is dear.
     let unread = 0;
+    const reader = {
+      id: caller.id,
+      language: query.language ?? caller.language,
+    };
     const page = await readPage(
       this.db,
       {
@@ -74,7 +76,7 @@ export class InboxService {
       query,
       (row: NotificationRow & UnreadDto) => {
         unread = row.unread;
-        return toNotification(row, query.language ?? caller.language);
+        return toNotification(row, reader);
       },
     );
     return { ...page, unread };
@@ -88,13 +90,13 @@ export class InboxService {
 
   async markRead(caller: Caller, id: string): Promise<NotificationDto> {
     const row = found(
-      await this.db.firstRow<NotificationRow>(
-        sql`SELECT ${COLUMNS} FROM Notification WHERE id = ${id}`,
+      await this.db.firstRow<NotificationRow & { userId: string }>(
+        sql`SELECT ${COLUMNS}, userId FROM Notification WHERE id = ${id}`,
       ),
     );
     if (row.userId !== caller.id) throw new ApiError('forbidden');
     await this.markReadWhere(caller, { id });
-    return toNotification({ ...row, isRead: 1 }, caller.language);
+    return toNotification({ ...row, isRead: 1 }, caller);
   }
 
   async markReadWhere(caller: Caller, where: { id?: string }): Promise<void> {

@@ -7,6 +7,7 @@ import {
   localName,
   type Named,
 } from '#rules/format';
+import { wordReason } from '#rules/reject-reasons';
 import type { NotificationDto } from './dto/notification.dto';
 
 export interface Facts {
@@ -62,9 +63,12 @@ const TEMPLATES = {
     ...decided,
     en: (w) => [
       'Request rejected',
-      `${w.amount} of ${w.fodder}. Reason: ${w.text}`,
+      `${w.amount} of ${w.fodder}. Reason: ${wordReason(w.text, 'en')}`,
     ],
-    gu: (w) => ['વિનંતી નામંજૂર થઈ', `${w.amount} ${w.fodder}. કારણ: ${w.text}`],
+    gu: (w) => [
+      'વિનંતી નામંજૂર થઈ',
+      `${w.amount} ${w.fodder}. કારણ: ${wordReason(w.text, 'gu')}`,
+    ],
   },
   assigned: {
     ...moved,

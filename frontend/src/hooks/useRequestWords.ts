@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES } from '#rules/enums';
 import { multiplyQuantity } from '#rules/quantities';
+import { commonReasons, wordReason } from '#rules/reject-reasons';
 import type { RequestFields } from '#rules/requests';
 import { deliveryDates, type Schedule } from '#rules/schedule';
 import { useFormat } from './useFormat';
-
-const COMMON_REASONS = (
-  ['stock', 'quantity', 'repeated', 'vendor', 'passed'] as const
-).map((name) => `requests.decide.reasons.${name}` as const);
+import { useLanguage } from './useLanguage';
 
 interface RequestWords {
   commonReasons: string[];
-  /** A common reason in the reader's language, whichever it was given in. Any other as typed. */
   reason: (text: string) => string;
   /** "Weekly", or a custom schedule's weekdays. */
   frequency: (schedule: Schedule) => string;
@@ -24,14 +20,10 @@ interface RequestWords {
 export function useRequestWords(): RequestWords {
   const { t } = useTranslation();
   const format = useFormat();
+  const language = useLanguage();
   return {
-    commonReasons: COMMON_REASONS.map((key) => t(key)),
-    reason: (text) => {
-      const common = COMMON_REASONS.find((key) =>
-        LANGUAGES.some((lng) => t(key, { lng }) === text),
-      );
-      return common ? t(common) : text;
-    },
+    commonReasons: commonReasons(language),
+    reason: (text) => wordReason(text, language),
     frequency: ({ frequency, customDays = [], startDate, endDate }) => {
       if (startDate === endDate) return t('requests.once');
       return frequency === 'custom'

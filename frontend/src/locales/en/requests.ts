@@ -95,13 +95,6 @@ export const requests = {
     commonReasons: 'Common reasons',
     reason: 'Reason',
     reasonHint: 'The shed will read this.',
-    reasons: {
-      stock: 'Stock exhausted',
-      quantity: 'Quantity is too high',
-      repeated: 'Already requested',
-      vendor: 'No vendor for these dates',
-      passed: 'The dates have passed',
-    },
     changedTitle: 'The request has changed',
     before: 'Before: {{value}}',
     now: 'Now: {{value}}',

@@ -93,13 +93,6 @@ export const requests: typeof en = {
     commonReasons: 'સામાન્ય કારણો',
     reason: 'કારણ',
     reasonHint: 'ગૌશાળા આ વાંચશે.',
-    reasons: {
-      stock: 'સ્ટોક ખલાસ છે',
-      quantity: 'જથ્થો વધુ પડતો છે',
-      repeated: 'પહેલેથી માગેલું છે',
-      vendor: 'આ તારીખે વિક્રેતા નથી',
-      passed: 'તારીખો વીતી ગઈ છે',
-    },
     changedTitle: 'વિનંતી બદલાઈ છે',
     before: 'પહેલાં: {{value}}',
     now: 'હવે: {{value}}',
