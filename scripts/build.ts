@@ -51,6 +51,7 @@ const STEPS: Record<string, Step> = {
       'frontend/assets',
       'frontend/index.ts',
       'frontend/metro.config.js',
+      'frontend/metro.icons.js',
       'frontend/app.config.ts',
       'frontend/package.json',
       'rules',
@@ -63,6 +64,7 @@ const STEPS: Record<string, Step> = {
 function filesUnder(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
+    .filter((name) => name !== 'generated')
     .sort()
     .flatMap((name) => filesUnder(join(path, name)));
 }
