@@ -25,16 +25,14 @@ export function pointsAmong<Point extends Sample>(
   });
 }
 
-export function hasMoved(from: Position, to: Position): boolean {
-  return metresBetween(from, to) >= POINT_EVERY_METRES;
-}
-
 function isDue(last: Sample, next: Sample): boolean {
   // Either way in time, so that a clock set back does not silence the trail.
   const apart = Math.abs(
     Date.parse(next.recordedAt) - Date.parse(last.recordedAt),
   );
-  return apart >= POINT_EVERY_MS || hasMoved(last, next);
+  return (
+    apart >= POINT_EVERY_MS || metresBetween(last, next) >= POINT_EVERY_METRES
+  );
 }
 
 export function hasTripExpired(departedAt: string, now: number): boolean {

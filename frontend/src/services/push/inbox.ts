@@ -8,11 +8,7 @@ import { i18n } from '../i18n';
 import { loadSession, sessionStore } from '../session/sessionStore';
 import { createTurns, readRecords, writeRecord } from '../storage';
 import { createStore } from '../store';
-import { isDriving } from '../tracking/trail';
 import type { InboxItem } from './PushGateway';
-
-/** On the road, a check on every tick would be a third of a delivery's data. */
-const TICKS_PER_CHECK_WHILE_DRIVING = 8;
 
 /** A longer burst shows its newest few; the count covers the rest. */
 const HEAD_SIZE = 5;
@@ -75,10 +71,7 @@ export function watchInbox(onNews: (item: InboxItem) => void): () => void {
   }
 
   check();
-  let ticks = 0;
-  const timer = setInterval(() => {
-    if (!isDriving() || ++ticks % TICKS_PER_CHECK_WHILE_DRIVING === 0) check();
-  }, POLL_INTERVAL_MS);
+  const timer = setInterval(check, POLL_INTERVAL_MS);
   const appState = AppState.addEventListener('change', check);
   const stopWatchingSignal = onlineStore.subscribe(check);
   return () => {

@@ -1,7 +1,7 @@
 // What tracking keeps on the phone. The open app and the background task both
 // work through here, so it needs no React and trusts nothing in memory.
 import type { Named } from '#rules/format';
-import { hasMoved, hasTripExpired, pointsAmong } from '#rules/tracking';
+import { hasTripExpired, pointsAmong } from '#rules/tracking';
 import type { Fix } from '../location/fix';
 import { enqueue } from '../outbox/outbox';
 import { loadSession } from '../session/sessionStore';
@@ -31,13 +31,6 @@ export const tripsStore = createStore<Trip[]>([]);
 
 export const isTracked = (trip: Trip, now = Date.now()): boolean =>
   !trip.isOver && !hasTripExpired(trip.departedAt, now);
-
-const STOPPED_AFTER_MS = 30_000;
-let movedAt = -Infinity;
-
-/** Whether the vehicle is under way, so that nobody is reading the screen. */
-export const isDriving = (): boolean =>
-  Math.abs(Date.now() - movedAt) < STOPPED_AFTER_MS;
 
 const inTurn = createTurns();
 
@@ -87,9 +80,6 @@ export function recordFixes(fixes: Fix[]): Promise<Trip[]> {
   return change(async (trail) => {
     if (!trail.trips.some((trip) => isTracked(trip))) return queueBatch(trail);
     const points = pointsAmong(fixes, trail.lastPoint);
-    const { lastPoint } = trail;
-    if (lastPoint && points.some((point) => hasMoved(lastPoint, point)))
-      movedAt = Date.now();
     const grown = {
       ...trail,
       lastPoint: points.at(-1) ?? trail.lastPoint,
