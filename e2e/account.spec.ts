@@ -117,3 +117,27 @@ test('a language chosen offline shows at once and reaches the profile later', as
   await page.context().setOffline(false);
   await expect.poll(saved).toBe('gu');
 });
+
+test('a screen whose file never came says so, and opens once it can', async ({
+  openApp,
+  team,
+}) => {
+  const page = await openApp(team.keeper, '/../health');
+  await page.route('**/settings-*.js', (route) => route.abort());
+  await page.goto('/app/settings');
+  const notice = page.getByText('This screen has not loaded');
+  await expect(notice).toBeVisible();
+  await page.getByRole('button', { name: 'Go to the start' }).click();
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+
+  const openSettings = async () => {
+    await page.getByRole('button', { name: 'Menu' }).click();
+    await page.getByRole('button', { name: 'Settings' }).click();
+  };
+  await openSettings();
+  await expect(notice).toBeVisible();
+  await page.unroute('**/settings-*.js');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await openSettings();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});

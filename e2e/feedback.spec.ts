@@ -51,8 +51,10 @@ test('an enquiry goes in three taps, in Gujarati, and the supervisor answers it 
     language: 'gu',
   });
 
-  const supervisor = await openApp(team.supervisor, '/settings');
-  await supervisor.getByText('Enquiries to answer: 1').click();
+  const supervisor = await openApp(team.supervisor, '/supervisor');
+  await supervisor
+    .getByRole('button', { name: /^Enquiries to answer.* 1$/ })
+    .click();
   await shown(supervisor, 'ડિલિવરી મોડી છે').click();
   await button(supervisor, 'On its way').click();
   await button(supervisor, 'Send').click();

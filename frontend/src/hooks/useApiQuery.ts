@@ -11,6 +11,8 @@ export interface QueryOptions {
   poll?: boolean;
 }
 
+export const STEADY: QueryOptions = { poll: false };
+
 export interface QueryState {
   /** Nothing to show yet, and no error. */
   isLoading: boolean;

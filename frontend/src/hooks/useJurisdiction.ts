@@ -1,10 +1,8 @@
 import type { Shed, Vendor, Village } from '@/types/directory';
-import type { ApiQuery } from './useApiQuery';
+import { type ApiQuery, STEADY } from './useApiQuery';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useRecord } from './useRecord';
 import { useWholeList } from './useWholeList';
-
-const STEADY = { poll: false };
 
 /** A supervisor's villages, each with the sheds that serve it. */
 export function useJurisdiction(): PagedQuery<Village & { sheds: Shed[] }> {

@@ -1,12 +1,10 @@
 // A shed user's own records. For any other role these load nothing.
 import type { Delivery, FodderRequest } from '@/types/api';
 import type { FodderType, Shed } from '@/types/directory';
-import type { ApiQuery } from './useApiQuery';
+import { type ApiQuery, STEADY } from './useApiQuery';
 import { useShed } from './useJurisdiction';
 import { useSession } from './useSession';
 import { useWholeList } from './useWholeList';
-
-const STEADY = { poll: false };
 
 export function useOwnShedId(): string | undefined {
   const { user } = useSession();

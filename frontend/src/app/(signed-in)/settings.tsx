@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPhone } from '#rules/phones';
 import { LanguageChips } from '@/components/account/LanguageChips';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { EnquiriesWaiting } from '@/components/feedback/EnquiriesWaiting';
 import { HELP_LINKS, openLink } from '@/components/shell/links';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -37,7 +37,13 @@ export default function Settings(): ReactElement | null {
             onPress={() => openLink(link)}
           />
         ))}
-        {user.role === 'supervisor' && <EnquiriesWaiting />}
+        {user.role === 'supervisor' && (
+          <ListRow
+            icon="forum-outline"
+            title={t('feedback.enquiries.waiting')}
+            onPress={() => router.navigate('/feedback/enquiries')}
+          />
+        )}
       </Card>
       <SignOutButton />
       <Text variant="caption" center>

@@ -19,8 +19,7 @@ interface DeliveryCardProps {
   delivery: ShownDelivery;
   /** Where every card is of one shed, the day is the heading. */
   hideShed?: boolean;
-  /** In place of opening the delivery. */
-  onPress?: () => void;
+
   /** Below the part that is tapped, so it may hold controls. */
   children?: ReactNode;
 }
@@ -28,7 +27,7 @@ interface DeliveryCardProps {
 export function DeliveryCard({
   delivery,
   hideShed,
-  onPress = () => router.push(`/deliveries/${delivery.id}`),
+
   children,
 }: DeliveryCardProps): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +36,7 @@ export function DeliveryCard({
   const { fodder, unit, receivedQuantity } = delivery;
   return (
     <Card>
-      <Touchable onPress={() => onPress()}>
+      <Touchable onPress={() => router.push(`/deliveries/${delivery.id}`)}>
         <Stack gap="sm">
           <Row align="flex-start">
             <Stack grow gap="xs">

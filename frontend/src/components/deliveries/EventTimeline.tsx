@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EventType } from '#rules/enums';
+import { type EventType, PROOF_KINDS } from '#rules/enums';
 import { useFormat } from '@/hooks/useFormat';
 import { useRequestWords } from '@/hooks/useRequestWords';
 import type { Tone } from '@/styles/theme';
@@ -57,7 +57,9 @@ export function EventTimeline({
           sent: format.instant(createdAt),
         })
       : format.instant(createdAt);
+    const photo = PROOF_KINDS.find((kind) => kind === detail?.kind);
     const notes = [
+      photo && t(`outbox.item.${photo}`),
       typeof detail?.vendorName === 'string' &&
         t('deliveries.timeline.vendor', { name: detail.vendorName }),
       reason && t(`status.cancelReason.${reason}`),

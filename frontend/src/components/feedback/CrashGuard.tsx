@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { queryClient } from '@/services/cache/queries';
 import { CrashScreen } from './CrashScreen';
+import { isScreenNotLoaded, ScreenNotLoaded } from './ScreenNotLoaded';
 
 interface CrashState {
   crash?: { error: unknown };
@@ -15,18 +16,18 @@ export class CrashGuard extends Component<{ children: ReactNode }, CrashState> {
   }
 
   /** The data that caused the crash would cause it again. Its copy on disk stays. */
-  override componentDidCatch(): void {
-    queryClient.clear();
+  override componentDidCatch(error: unknown): void {
+    if (!isScreenNotLoaded(error)) queryClient.clear();
   }
 
   override render(): ReactNode {
     const { crash } = this.state;
     if (!crash) return this.props.children;
-    return (
-      <CrashScreen
-        error={crash.error}
-        onRestart={() => this.setState({ crash: undefined })}
-      />
+    const restart = (): void => this.setState({ crash: undefined });
+    return isScreenNotLoaded(crash.error) ? (
+      <ScreenNotLoaded onLeave={restart} />
+    ) : (
+      <CrashScreen error={crash.error} onRestart={restart} />
     );
   }
 }

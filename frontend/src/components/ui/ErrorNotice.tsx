@@ -33,11 +33,13 @@ export function ErrorNotice({
         kind="trouble"
         message={message}
         action={
-          onRetry && {
-            label: t('common.tryAgain'),
-            icon: 'refresh',
-            onPress: () => void onRetry(),
-          }
+          code === 'forbidden' || code === 'not_found'
+            ? undefined
+            : onRetry && {
+                label: t('common.tryAgain'),
+                icon: 'refresh',
+                onPress: () => void onRetry(),
+              }
         }
       />
       {reportable && user && (

@@ -4,6 +4,8 @@ import type { Schema } from '@/types/api';
 import { type ApiAction, useApiAction } from '../useApiAction';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
+const DESKTOP_PAGE_SIZE = 50;
+
 export interface AdminRecords {
   villages: Schema<'VillageDto'>;
   sheds: Schema<'ShedDto'>;
@@ -16,7 +18,11 @@ export function useAdminRecords<Kind extends DirectoryKind>(
   kind: Kind,
   filter: Params,
 ): PagedQuery<AdminRecords[Kind]> {
-  return usePagedQuery(`/admin/${kind}`, filter, { poll: false });
+  return usePagedQuery(
+    `/admin/${kind}`,
+    { limit: DESKTOP_PAGE_SIZE, ...filter },
+    { poll: false },
+  );
 }
 
 /** With no id it creates the record. */

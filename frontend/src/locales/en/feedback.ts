@@ -99,6 +99,11 @@ export const feedback = {
       'This is our fault. Your drafts and what is waiting to send are safe.',
     restart: 'Start again',
   },
+  notLoaded: {
+    title: 'This screen has not loaded',
+    message:
+      'It needs a signal the first time. Your drafts and what is waiting to send are safe.',
+  },
   signedOut: {
     title: "Can't sign in?",
     phone: 'Number to phone you on',
@@ -127,8 +132,7 @@ export const feedback = {
   },
   enquiries: {
     title: 'Enquiries',
-    waiting: 'Enquiries to answer: {{count}}',
-    oldest: 'Oldest: {{age}}',
+    waiting: 'Enquiries to answer',
     empty: 'No enquiries here',
     emptyHint:
       'Questions from your sheds, and from vendors about their deliveries, come here.',

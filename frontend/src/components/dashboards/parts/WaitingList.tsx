@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -49,13 +49,7 @@ function WaitingRow({ waiting }: { waiting: Waiting }): ReactElement {
 }
 
 /** Only what has something waiting takes a row, so that it stands out. */
-export function WaitingList({
-  all,
-  children,
-}: {
-  all: Waiting[]; /** More rows, which load their own counts. */
-  children?: ReactNode;
-}): ReactElement {
+export function WaitingList({ all }: { all: Waiting[] }): ReactElement {
   const clear = all.filter(({ count }) => count === 0);
   return (
     <>
@@ -65,7 +59,7 @@ export function WaitingList({
             <WaitingRow key={waiting.title} waiting={waiting} />
           ),
       )}
-      {children}
+
       {clear.length > 0 && (
         <Row wrap style={styles.clear}>
           {clear.map(({ title }) => (

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Day } from '#rules/days';
-import { EnquiriesWaiting } from '@/components/feedback/EnquiriesWaiting';
 import { STATUS_LOOKS } from '@/components/ui/StatusBadge';
 import { useFigureWords } from '@/hooks/useFigureWords';
+import { useWaitingEnquiries } from '@/hooks/useReports';
 import { useOpenRows } from '@/hooks/useSelection';
 import type { Schema } from '@/types/api';
 import { Panel } from '../parts/Panel';
@@ -22,6 +22,7 @@ export function NeedsActionPanel({
   const { t } = useTranslation();
   const words = useFigureWords();
   const openRows = useOpenRows();
+  const enquiries = useWaitingEnquiries().data;
   return (
     <Panel title={t('analytics.supervisor.needsAction')}>
       <WaitingList
@@ -65,10 +66,21 @@ export function NeedsActionPanel({
             onPress: () =>
               openRows({ from: today, to: today, figure: 'unserved' }),
           },
+          ...(enquiries
+            ? [
+                {
+                  count: enquiries.count,
+                  since: enquiries.oldestAt,
+                  icon: 'chat-question-outline',
+                  tone: 'waiting',
+                  title: t('feedback.enquiries.waiting'),
+                  explanation: t('feedback.enquiries.emptyHint'),
+                  onPress: () => router.navigate('/feedback/enquiries'),
+                } as const,
+              ]
+            : []),
         ]}
-      >
-        <EnquiriesWaiting />
-      </WaitingList>
+      />
     </Panel>
   );
 }
