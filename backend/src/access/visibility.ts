@@ -10,7 +10,9 @@ export interface Owners {
 }
 
 /** The column that ties a record to the caller, and its value. An admin has none. */
-function tieOf(caller: Caller): [keyof Owners, string | null] | undefined {
+export function tieOf(
+  caller: Caller,
+): [keyof Owners, string | null] | undefined {
   switch (caller.role) {
     case 'cowshed':
       return ['shedId', caller.shedId];

@@ -2,7 +2,6 @@ import { Controller, Get, Query } from '@nestjs/common';
 import { ROLES } from '#rules/enums';
 import { type Caller, CurrentCaller } from '../access/caller';
 import { For } from '../access/route-access';
-import { Clock } from '../config/clock';
 import { PageQuery } from '../http/page.dto';
 import { Breakdowns } from './breakdowns.service';
 import { Dashboards } from './dashboards/dashboards.service';
@@ -24,13 +23,13 @@ import {
 } from './dto/figures.dto';
 import { pageOfList } from './page-of-list';
 import { Places } from './places.service';
-import { type Scope, scopeOf } from './scope';
+import { Scopes } from './scopes.service';
 import { Summaries } from './summaries.service';
 
 @Controller('analytics')
 export class AnalyticsController {
   constructor(
-    private readonly clock: Clock,
+    private readonly scopes: Scopes,
     private readonly breakdowns: Breakdowns,
     private readonly dashboards: Dashboards,
     private readonly drillDowns: DrillDowns,
@@ -40,17 +39,17 @@ export class AnalyticsController {
 
   @For(ROLES, "The caller's dashboard")
   @Get('dashboard')
-  dashboard(@CurrentCaller() caller: Caller): Promise<DashboardDto> {
-    return this.dashboards.read(this.scope(caller));
+  async dashboard(@CurrentCaller() caller: Caller): Promise<DashboardDto> {
+    return this.dashboards.read(await this.scopes.of(caller));
   }
 
   @For(ROLES, "A period's figures, beside those of the period before")
   @Get('summary')
-  summary(
+  async summary(
     @CurrentCaller() caller: Caller,
     @Query() query: FiguresQuery,
   ): Promise<SummaryDto> {
-    return this.summaries.summary(this.scope(caller, query));
+    return this.summaries.summary(await this.scopes.of(caller, query));
   }
 
   @For(ROLES, "A period's figures by place, person, fodder, day or month")
@@ -59,7 +58,7 @@ export class AnalyticsController {
     @CurrentCaller() caller: Caller,
     @Query() query: BreakdownQuery,
   ): Promise<BreakdownPage> {
-    const scope = this.scope(caller, query);
+    const scope = await this.scopes.of(caller, query);
     return pageOfList(
       await this.breakdowns.all(scope, query.by, query.order),
       query,
@@ -68,11 +67,14 @@ export class AnalyticsController {
 
   @For(ROLES, 'The deliveries behind a figure, each with its share of it')
   @Get('deliveries')
-  deliveries(
+  async deliveries(
     @CurrentCaller() caller: Caller,
     @Query() query: FigureDeliveriesQuery,
   ): Promise<FigureDeliveryPage> {
-    return this.drillDowns.deliveries(this.scope(caller, query), query);
+    return this.drillDowns.deliveries(
+      await this.scopes.of(caller, query),
+      query,
+    );
   }
 
   @For(
@@ -80,11 +82,11 @@ export class AnalyticsController {
     'The requests behind the approval rate and the time to a decision',
   )
   @Get('requests')
-  requests(
+  async requests(
     @CurrentCaller() caller: Caller,
     @Query() query: FigureRequestsQuery,
   ): Promise<FigureRequestPage> {
-    return this.drillDowns.requests(this.scope(caller, query), query);
+    return this.drillDowns.requests(await this.scopes.of(caller, query), query);
   }
 
   @For(ROLES, 'The sheds or villages behind the reach')
@@ -94,7 +96,7 @@ export class AnalyticsController {
     @Query() query: ReachQuery,
   ): Promise<PlacePage> {
     return pageOfList(
-      await this.places.reached(this.scope(caller, query), query.of),
+      await this.places.reached(await this.scopes.of(caller, query), query.of),
       query,
     );
   }
@@ -108,10 +110,9 @@ export class AnalyticsController {
     @CurrentCaller() caller: Caller,
     @Query() query: PageQuery,
   ): Promise<PlacePage> {
-    return pageOfList(await this.places.unserved(this.scope(caller)), query);
-  }
-
-  private scope(caller: Caller, query?: FiguresQuery): Scope {
-    return scopeOf(caller, this.clock.today(), query);
+    return pageOfList(
+      await this.places.unserved(await this.scopes.of(caller)),
+      query,
+    );
   }
 }

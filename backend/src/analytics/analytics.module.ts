@@ -11,6 +11,7 @@ import { ExportsController } from './exports/exports.controller';
 import { Ledgers } from './exports/ledger.service';
 import { Places } from './places.service';
 import { ReportContents } from './report/report-contents.service';
+import { Scopes } from './scopes.service';
 import { Summaries } from './summaries.service';
 
 @Module({
@@ -23,6 +24,7 @@ import { Summaries } from './summaries.service';
     Ledgers,
     Places,
     ReportContents,
+    Scopes,
     ShedDashboard,
     Summaries,
     VendorDashboard,

@@ -63,7 +63,7 @@ export class Breakdowns {
     order: Order = 'most',
   ): Promise<BreakdownRowDto[]> {
     const names = NAMES[by];
-    const totals = totalsQuery(scope, by);
+    const totals = totalsQuery(this.db.engine, scope, by);
     const rows = await scan<NamedRow>(
       this.db,
       scope,

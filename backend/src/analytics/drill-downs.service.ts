@@ -7,6 +7,7 @@ import { Database } from '../database/database';
 import { readPage } from '../database/paging';
 import { allOf, empty, type EpochMs, isoOf, join, sql } from '../database/sql';
 import { DeliveryReader } from '../deliveries/delivery-reader.service';
+import { indexFor } from '../deliveries/indexes';
 import { ApiError, found } from '../http/api-error';
 import {
   AMOUNTS,
@@ -91,8 +92,13 @@ export class DrillDowns {
     );
     const { items, nextCursor } = await this.reader.page(
       scope.caller,
-      [condition],
-      'latest',
+      {
+        alternatives: [condition],
+        order: 'latest',
+        index: indexFor(scope.caller, scope, {
+          byStatus: figure === 'overdue',
+        }),
+      },
       { limit, cursor },
     );
     if (items.length === 0) return { items: [], nextCursor };
@@ -134,7 +140,11 @@ export class DrillDowns {
           decisionsIn(scope),
           query.figure === 'approved' && APPROVED,
         ),
-        keys: [['r.id', 'id']],
+        keys: [
+          ['r.decidedAt', 'decidedAt'],
+          ['r.id', 'id'],
+        ],
+        isByInstant: true,
         descending: true,
       },
       query,

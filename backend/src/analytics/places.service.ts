@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { addDays } from '#rules/days';
 import { UNSERVED_DAYS } from '#rules/figures';
-import { lastDays, type Period, upToToday } from '#rules/periods';
+import { lastDays, upToToday } from '#rules/periods';
 import { visibleTo } from '../access/visibility';
 import { Database } from '../database/database';
 import type { Engine } from '../database/engine';
@@ -11,6 +11,7 @@ import type { PlaceDto, ReachDto } from './dto/figures.dto';
 import {
   deliveriesIn,
   deliveriesOf,
+  everyDeliveryIn,
   hasPlaceFilter,
   isWholeProgramme,
   portions,
@@ -38,19 +39,18 @@ const byDay = (engine: Engine, column: Column): Sql =>
  */
 function lastServed(engine: Engine, scope: Scope, column: Column): Sql {
   const id = raw(`d.${column}`);
-  const served = (period: Partial<Period>): Sql =>
-    sql`${deliveriesIn({ ...scope, ...period })} AND ${SERVED}`;
   const grouped = (rows: Sql): Sql =>
-    sql`SELECT ${id} AS id, MAX(d.scheduledDate) AS lastServed FROM ${rows} GROUP BY ${id}`;
+    sql`SELECT ${id} AS id, MAX(d.scheduledDate) AS lastServed FROM ${rows} AND ${SERVED} GROUP BY ${id}`;
   const { from } = lastDays(LAST_DAYS, upToToday(scope, scope.today).to);
-  if (!isWholeProgramme(scope) || from <= scope.from)
-    return sql`(${grouped(sql`Delivery d WHERE ${served({})}`)})`;
+  const isFiltered = hasPlaceFilter(scope) || scope.fodderTypeId;
+  if (!isWholeProgramme(scope) || isFiltered || from <= scope.from)
+    return sql`(${grouped(everyDeliveryIn(engine, scope))})`;
 
-  const lately = grouped(sql`Delivery d WHERE ${served({ from })}`);
+  const lately = grouped(everyDeliveryIn(engine, { ...scope, from }));
   const earlier = grouped(sql`
     (SELECT c.id FROM ${raw(column === 'shedId' ? 'Shed' : 'VillageSet')} c EXCEPT SELECT id FROM (${lately}) l) rest
     CROSS JOIN Delivery d ${byDay(engine, column)} ON ${id} = rest.id
-    WHERE ${served({ to: addDays(from, -1) })}`);
+    WHERE ${deliveriesIn({ ...scope, to: addDays(from, -1) })}`);
   return sql`(${lately} UNION ALL ${earlier})`;
 }
 

@@ -1,45 +1,30 @@
 // Which deliveries and requests a figure is about: who asks, the period and the filters.
 import { addDays, type Day, startOfDay } from '#rules/days';
-import {
-  DEFAULT_PERIOD_DAYS,
-  lastDays,
-  lengthOf,
-  MAX_PERIOD_YEARS,
-  type Period,
-  periodProblems,
-} from '#rules/periods';
+import { lengthOf, type Period } from '#rules/periods';
 import type { Caller } from '../access/caller';
 import { visibleTo } from '../access/visibility';
 import type { Database } from '../database/database';
-import { allOf, empty, raw, sql, type Sql } from '../database/sql';
-import { ApiError } from '../http/api-error';
+import type { Engine } from '../database/engine';
+import {
+  allOf,
+  anyOf,
+  empty,
+  literals,
+  raw,
+  sql,
+  type Sql,
+} from '../database/sql';
+import { indexFor } from '../deliveries/indexes';
 import type { FiguresQuery } from './dto/analytics-input.dto';
 
 export interface Scope extends Omit<FiguresQuery, keyof Period>, Period {
   caller: Caller;
   today: Day;
+  /** With a village or district filter: the sets that hold such a village. */
+  villageSetIds?: string[];
 }
 
 const MAX_DAYS_OF_A_SHORT_SCAN = 62;
-
-export function scopeOf(
-  caller: Caller,
-  today: Day,
-  query: FiguresQuery = {},
-): Scope {
-  const { to = today, from = lastDays(DEFAULT_PERIOD_DAYS, to).from } = query;
-  const fields = periodProblems({ from, to });
-  if (fields.to) {
-    throw new ApiError(
-      'invalid_input',
-      { fields },
-      fields.to === 'before_start'
-        ? `The range is reversed: "to" (${to}) is before "from" (${from})`
-        : `The range is longer than ${MAX_PERIOD_YEARS} years`,
-    );
-  }
-  return { ...query, from, to, caller, today };
-}
 
 /** Only what may be long takes its turn among the long scans. */
 export function scan<Row>(
@@ -74,7 +59,7 @@ export function villagesIn({ villageId, district }: Scope): Sql {
   );
 }
 
-const MEMBERS = sql`VillageSetMember m JOIN Village v ON v.id = m.villageId`;
+export const MEMBERS = sql`VillageSetMember m JOIN Village v ON v.id = m.villageId`;
 
 /** A table of each village set's `fraction` within the filters, and within each `place` if one is named. */
 export function portions(scope: Scope, place?: Sql): Sql {
@@ -84,7 +69,7 @@ export function portions(scope: Scope, place?: Sql): Sql {
     WHERE ${villagesIn(scope)} GROUP BY m.setId ${place ? sql`, ${place}` : empty})`;
 }
 
-function filters(scope: Scope, alias: string, villageSet: Sql): Sql {
+function filters(scope: Scope, alias: string): Sql {
   const columns = [
     'shedId',
     'supervisorId',
@@ -97,14 +82,16 @@ function filters(scope: Scope, alias: string, villageSet: Sql): Sql {
       (column) =>
         scope[column] && sql`${raw(`${alias}.${column}`)} = ${scope[column]}`,
     ),
-    hasPlaceFilter(scope) &&
-      sql`${villageSet} IN (SELECT m.setId FROM ${MEMBERS} WHERE ${villagesIn(scope)})`,
   );
+}
+
+function inPlace({ villageSetIds: ids }: Scope, column: Sql): Sql | undefined {
+  return ids && (ids.length > 0 ? sql`${column} IN ${literals(ids)}` : anyOf());
 }
 
 /** On `d`, whatever their day. */
 export function deliveriesOf(scope: Scope): Sql {
-  return filters(scope, 'd', sql`d.villageSetId`);
+  return allOf(filters(scope, 'd'), inPlace(scope, sql`d.villageSetId`));
 }
 
 /** On `d`. A delivery belongs to the period of its scheduled day. */
@@ -112,16 +99,23 @@ export function deliveriesIn(scope: Scope): Sql {
   return sql`${deliveriesOf(scope)} AND d.scheduledDate BETWEEN ${scope.from} AND ${scope.to}`;
 }
 
+/** What follows FROM, to pass over them all. More conditions may follow it. */
+export function everyDeliveryIn(engine: Engine, scope: Scope): Sql {
+  const index =
+    isWholeProgramme(scope) && !scope.villageId
+      ? 'Delivery_figures_idx'
+      : indexFor(scope.caller, scope, { byStatus: false });
+  return sql`Delivery d ${engine.usingIndex(index)} WHERE ${deliveriesIn(scope)}`;
+}
+
 /** On `r`. A decision belongs to the period of the day that it was made. */
 export function decisionsIn(scope: Scope): Sql {
   // A rejected request has no vendor, so a vendor's approval rate would always be 100%.
   if (scope.vendorId || scope.caller.role === 'vendor') return sql`1 = 0`;
+  const place = inPlace(scope, sql`villageSetId`);
   return allOf(
-    filters(
-      scope,
-      'r',
-      sql`(SELECT villageSetId FROM Shed WHERE id = r.shedId)`,
-    ),
+    filters(scope, 'r'),
+    place && sql`r.shedId IN (SELECT id FROM Shed WHERE ${place})`,
     sql`r.decidedAt >= ${startOfDay(scope.from)} AND r.decidedAt < ${startOfDay(addDays(scope.to, 1))}`,
   );
 }

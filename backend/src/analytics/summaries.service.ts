@@ -12,7 +12,7 @@ import type {
   SummaryDto,
 } from './dto/figures.dto';
 import { Places } from './places.service';
-import { decisionsIn, deliveriesIn, scan, type Scope } from './scope';
+import { decisionsIn, everyDeliveryIn, scan, type Scope } from './scope';
 import { rateOf, toFigures, totalsQuery, type TotalsRow } from './totals';
 import { decisionTenths, reviewTenths, toHours, type Wait } from './turnaround';
 
@@ -44,7 +44,7 @@ export class Summaries {
       this.hours(
         scope,
         reviewTenths(engine),
-        sql`Delivery d WHERE ${deliveriesIn(scope)} AND ${HAS_TURNAROUND}`,
+        sql`${everyDeliveryIn(engine, scope)} AND ${HAS_TURNAROUND}`,
       ),
       this.hours(
         scope,
@@ -61,7 +61,11 @@ export class Summaries {
   }
 
   async figures(scope: Scope): Promise<PeriodFiguresDto> {
-    const [row] = await scan<TotalsRow>(this.db, scope, totalsQuery(scope));
+    const [row] = await scan<TotalsRow>(
+      this.db,
+      scope,
+      totalsQuery(this.db.engine, scope),
+    );
     return { from: scope.from, to: scope.to, ...toFigures(row) };
   }
 

@@ -9,6 +9,7 @@ import {
   RATES,
 } from '#rules/figures';
 import { seesWarnings } from '../access/visibility';
+import type { Engine } from '../database/engine';
 import { empty, join, raw, sql, type Sql } from '../database/sql';
 import {
   ALIKE,
@@ -21,7 +22,7 @@ import {
 } from './definitions';
 import type { FiguresDto, QuantitiesDto, RateDto } from './dto/figures.dto';
 import {
-  deliveriesIn,
+  everyDeliveryIn,
   hasPlaceFilter,
   isWholeProgramme,
   portions,
@@ -85,6 +86,7 @@ const SUMMED = mapValues(AMOUNTS, (_, name) => raw(`d.${name}`));
 
 /** Its amounts are in thousandths of a kilogram or a bundle. */
 function groupsOfAlike(
+  engine: Engine,
   scope: Scope,
   by: Dimension | undefined,
   isSplit: boolean,
@@ -92,7 +94,7 @@ function groupsOfAlike(
   const { today } = scope;
   const key = by && KEYS[by];
   const columns = sql`${ALIKE} ${isSplit ? sql`, d.villageSetId` : empty}`;
-  const deliveries = sql`Delivery d WHERE ${deliveriesIn(scope)}`;
+  const deliveries = everyDeliveryIn(engine, scope);
   // Gathered day by day first, in the index's own order, a year needs no sort.
   const [from, count, amounts] =
     isWholeProgramme(scope) && !isSplit && INDEXED.includes(by)
@@ -112,7 +114,7 @@ function groupsOfAlike(
 }
 
 /** One row, or one for each `id` of the dimension that has deliveries. */
-export function totalsQuery(scope: Scope, by?: Dimension): Sql {
+export function totalsQuery(engine: Engine, scope: Scope, by?: Dimension): Sql {
   const place = by && PLACES[by];
   const isSplit = Boolean(place) || hasPlaceFilter(scope);
   const conditions = countConditions(scope.today);
@@ -132,7 +134,7 @@ export function totalsQuery(scope: Scope, by?: Dimension): Sql {
   const id = place ? sql`p.place` : sql`d.id`;
   return sql`
     SELECT ${by ? sql`${id} AS id,` : empty} ${join([...counts, ...quantities])}
-    FROM (${groupsOfAlike(scope, by, isSplit)}) d
+    FROM (${groupsOfAlike(engine, scope, by, isSplit)}) d
     ${isSplit ? sql`JOIN ${portions(scope, place)} p ON p.setId = d.villageSetId` : empty}
     ${by ? sql`GROUP BY ${id}` : empty}`;
 }

@@ -16,21 +16,14 @@ export interface Listing<Row> {
   descending?: boolean;
   /** It may pass over a whole table before the page is full. */
   isLongScan?: boolean;
-  /** For a key that is bound as another type than it is read. */
-  bindKey?: (key: Key) => unknown;
+  /** The first key is an instant, which is read as a number. */
+  isByInstant?: boolean;
 }
 
 /** Pages by key, not by offset, so a late page costs what the first does. */
 export async function readPage<Row, Item>(
   db: Database,
-  {
-    select,
-    where,
-    keys,
-    descending,
-    isLongScan,
-    bindKey = (key) => key,
-  }: Listing<Row>,
+  { select, where, keys, descending, isLongScan, isByInstant }: Listing<Row>,
   { limit = DEFAULT_PAGE_SIZE, cursor }: PageQuery,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
@@ -39,7 +32,11 @@ export async function readPage<Row, Item>(
     cursor &&
     beyond(
       expressions,
-      decodeCursor(cursor, keys.length).map(bindKey),
+      decodeCursor(cursor, keys.length).map((key, index) =>
+        isByInstant && index === 0
+          ? new Date(new Date(key).getTime() || 0)
+          : key,
+      ),
       descending ? '<' : '>',
     );
   const order = join(

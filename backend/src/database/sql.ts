@@ -25,7 +25,7 @@ export function anyOf(...conditions: Condition[]): Sql {
   return combine(conditions, ' OR ', raw('1 = 0'));
 }
 
-/** For constants of the code, never input: written out, so that the planner sees them. */
+/** For constants and ids that the server made, never input: written out, so that the planner sees them. */
 export function literals(values: readonly string[]): Sql {
   return raw(`(${values.map((value) => `'${value}'`).join(', ')})`);
 }

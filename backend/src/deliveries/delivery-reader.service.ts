@@ -29,7 +29,7 @@ import type { PositionDto } from '../tracking/dto/location.dto';
 import {
   COLUMNS,
   type DeliveryRow,
-  TABLES,
+  deliveryTables,
   toDelivery,
   UNWARNED,
 } from './delivery-rows';
@@ -40,6 +40,7 @@ import type {
   DeliveryPage,
   ProofPhotoDto,
 } from './dto/delivery.dto';
+import { indexFor } from './indexes';
 import { type Order, VIEWS } from './views';
 
 interface DetailRow
@@ -59,6 +60,13 @@ interface DetailRow
 type Stamped<Dto, Instant extends keyof Dto> = Omit<Dto, Instant> &
   Record<Instant, EpochMs>;
 
+interface Selection {
+  /** Conditions on the table `d`, of which a delivery meets any. */
+  alternatives: Sql[];
+  order: Order;
+  index?: string;
+}
+
 const BY_DAY: Listing<DeliveryRow>['keys'] = [
   ['d.scheduledDate', 'scheduledDate'],
   ['d.id', 'id'],
@@ -68,10 +76,10 @@ const DETAIL_COLUMNS = sql`, d.departedAt, d.verifiedBy, d.verifiedAt, d.flagCom
   r.note, u.phone AS vendorPhone, o.name AS supervisorName, o.phone AS supervisorPhone`;
 
 /** The code is not even read unless the caller may see it. */
-function select(caller: Caller, moreColumns = empty): Sql {
+function select(caller: Caller, tables: Sql, moreColumns = empty): Sql {
   return seesCodes(caller)
-    ? sql`SELECT ${COLUMNS}${moreColumns}, c.sealedCode FROM ${TABLES} LEFT JOIN DeliveryCode c ON c.deliveryId = d.id`
-    : sql`SELECT ${COLUMNS}${moreColumns} FROM ${TABLES}`;
+    ? sql`SELECT ${COLUMNS}${moreColumns}, c.sealedCode FROM ${tables} LEFT JOIN DeliveryCode c ON c.deliveryId = d.id`
+    : sql`SELECT ${COLUMNS}${moreColumns} FROM ${tables}`;
 }
 
 @Injectable()
@@ -89,38 +97,39 @@ export class DeliveryReader {
       requestId && sql`d.requestId = ${requestId}`,
       shedId && sql`d.shedId = ${shedId}`,
     );
-    if (!query.view)
-      return this.page(
-        caller,
-        [filter],
-        requestId ? 'soonest' : 'latest',
-        query,
-      );
-
-    const view = VIEWS[query.view];
+    const view = query.view && VIEWS[query.view];
+    const matches = view?.matches(this.clock.today()) ?? [undefined];
+    const byStatus = !!view && view !== VIEWS.history;
     return this.page(
       caller,
-      view.matches(this.clock.today()).map((match) => allOf(filter, match)),
-      view.order,
+      {
+        alternatives: matches.map((match) => allOf(filter, match)),
+        order: view?.order ?? (requestId ? 'soonest' : 'latest'),
+        index: requestId
+          ? 'Delivery_requestId_scheduledDate_key'
+          : indexFor(caller, { shedId }, { byStatus }),
+      },
       query,
     );
   }
 
   byIds(caller: Caller, ids: string[]): Promise<DeliveryPage> {
-    return this.page(caller, [sql`d.id IN (${join(ids)})`], 'soonest', {
-      limit: ids.length,
-    });
+    return this.page(
+      caller,
+      { alternatives: [sql`d.id IN (${join(ids)})`], order: 'soonest' },
+      { limit: ids.length },
+    );
   }
 
-  /** The caller's deliveries that meet any of the conditions, which name the table `d`. */
+  /** Only those that the caller may see. */
   page(
     caller: Caller,
-    alternatives: Sql[],
-    order: Order,
+    { alternatives, order, index }: Selection,
     query: PageQuery,
   ): Promise<DeliveryPage> {
+    const hint = index ? this.db.engine.usingIndex(index) : empty;
     const listing: Listing<DeliveryRow> = {
-      select: select(caller),
+      select: select(caller, deliveryTables(hint)),
       where: anyOf(
         ...alternatives.map((condition) =>
           allOf(visibleTo(caller, 'd'), condition),
@@ -138,7 +147,7 @@ export class DeliveryReader {
     const row = visible(
       caller,
       await this.db.firstRow<DetailRow>(sql`
-        ${select(caller, DETAIL_COLUMNS)} JOIN FodderRequest r ON r.id = d.requestId JOIN User o ON o.id = d.supervisorId WHERE d.id = ${id}`),
+        ${select(caller, deliveryTables(), DETAIL_COLUMNS)} JOIN FodderRequest r ON r.id = d.requestId JOIN User o ON o.id = d.supervisorId WHERE d.id = ${id}`),
     );
     const [photos, position, keepers, events] = await Promise.all([
       this.db.rows<Stamped<ProofPhotoDto, 'takenAt'>>(sql`

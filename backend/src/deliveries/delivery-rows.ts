@@ -2,7 +2,7 @@
 import type { FodderCategory } from '#rules/enums';
 import { fromMilli } from '#rules/quantities';
 import { isLocked } from '#rules/transitions';
-import { type EpochMs, isoOf, sql } from '../database/sql';
+import { empty, type EpochMs, isoOf, sql, type Sql } from '../database/sql';
 import type { Delivery } from '../generated/mysql/client';
 import type { DeliveryDto } from './dto/delivery.dto';
 
@@ -43,8 +43,8 @@ export const COLUMNS = sql`
   v.name AS villageNames, v.nameGu AS villageNamesGu, f.nameEn AS fodderName, f.nameGu AS fodderNameGu, f.category`;
 
 // Left joins, though every row matches, keep the planner starting from the delivery's index.
-export const TABLES = sql`
-  Delivery d
+export const deliveryTables = (index = empty): Sql => sql`
+  Delivery d ${index}
   LEFT JOIN Shed s ON s.id = d.shedId
   LEFT JOIN VillageSet v ON v.id = d.villageSetId
   LEFT JOIN FodderType f ON f.id = d.fodderTypeId

@@ -1,4 +1,5 @@
 import type { Day } from '#rules/days';
+import { DELIVERY_STATUSES } from '#rules/enums';
 import { LIMITS } from '#rules/limits';
 import { OPEN_STATUSES, UNDERWAY_STATUSES } from '#rules/transitions';
 import { literals, raw, sql, type Sql } from '../database/sql';
@@ -7,7 +8,7 @@ import type { DeliveryView } from './dto/delivery-input.dto';
 export type Order = 'soonest' | 'latest' | 'warned';
 
 interface View {
-  /** Alternatives, on the table `d`. Each is one range of an index. */
+  /** Alternatives, on the table `d`. Each names its statuses, except in `history`. */
   matches(today: Day): Sql[];
   order: Order;
 }
@@ -15,7 +16,7 @@ interface View {
 export const VIEWS: Record<DeliveryView, View> = {
   today: {
     matches: (today) => [
-      sql`d.scheduledDate = ${today}`,
+      sql`d.status IN ${literals(DELIVERY_STATUSES)} AND d.scheduledDate = ${today}`,
       sql`d.status IN ${literals(UNDERWAY_STATUSES)} AND d.scheduledDate < ${today}`,
     ],
     order: 'soonest',

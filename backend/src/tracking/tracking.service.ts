@@ -83,7 +83,7 @@ export class TrackingService {
         select: sql`SELECT deliveryId, vendorId, lat, lng, accuracy, recordedAt FROM LocationPoint`,
         where: sql`deliveryId = ${id}`,
         keys: [['recordedAt', 'recordedAt']],
-        bindKey: (instant) => new Date(new Date(instant).getTime() || 0),
+        isByInstant: true,
       },
       query,
       (

@@ -4,13 +4,13 @@ import type { Response } from 'express';
 import { formatNumber } from '#rules/format';
 import { type Caller, CurrentCaller } from '../../access/caller';
 import { For } from '../../access/route-access';
-import { Clock } from '../../config/clock';
 import { ApiError } from '../../http/api-error';
 import { sendCsv, sendDownload } from '../../http/csv';
 import { ExportQuery } from '../dto/analytics-input.dto';
 import { drawReport } from '../report/draw-report';
 import { ReportContents } from '../report/report-contents.service';
-import { type Scope, scopeOf } from '../scope';
+import type { Scope } from '../scope';
+import { Scopes } from '../scopes.service';
 import { Ledgers } from './ledger.service';
 import { MAX_XLSX_ROWS, xlsxChunks } from './xlsx';
 
@@ -22,7 +22,7 @@ const fileName = (kind: string, { from, to }: Scope, type: string): string =>
 @Controller('analytics')
 export class ExportsController {
   constructor(
-    private readonly clock: Clock,
+    private readonly scopes: Scopes,
     private readonly ledgers: Ledgers,
     private readonly reports: ReportContents,
   ) {}
@@ -35,7 +35,7 @@ export class ExportsController {
     @Query() query: ExportQuery,
     @Res() response: Response,
   ): Promise<void> {
-    const scope = scopeOf(caller, this.clock.today(), query);
+    const scope = await this.scopes.of(caller, query);
     const { header, rows } = await this.ledgers.open(scope);
     await sendCsv(response, fileName('ledger', scope, 'csv'), header, rows);
   }
@@ -50,7 +50,7 @@ export class ExportsController {
     @Query() query: ExportQuery,
     @Res() response: Response,
   ): Promise<void> {
-    const scope = scopeOf(caller, this.clock.today(), query);
+    const scope = await this.scopes.of(caller, query);
     const { header, rows, rowCount } = await this.ledgers.open(scope);
     if (rowCount > MAX_XLSX_ROWS) {
       throw new ApiError(
@@ -74,7 +74,7 @@ export class ExportsController {
     @Query() query: ExportQuery,
     @Res() response: Response,
   ): Promise<void> {
-    const scope = scopeOf(caller, this.clock.today(), query);
+    const scope = await this.scopes.of(caller, query);
     const report = await this.reports.gather(
       scope,
       query.language ?? caller.language,

@@ -12,7 +12,7 @@ import {
   sql,
   type Sql,
 } from '../../database/sql';
-import { TABLES } from '../../deliveries/delivery-rows';
+import { deliveryTables } from '../../deliveries/delivery-rows';
 import type { Cell } from '../../http/csv';
 import { IN_BUNDLES, quantityTerms, UNIT_FACTOR } from '../definitions';
 import { deliveriesIn, hasPlaceFilter, portions, type Scope } from '../scope';
@@ -104,7 +104,7 @@ export class Ledgers {
     runs: Period[],
   ): AsyncIterable<Cell[]> {
     const select = sql`
-      SELECT ${join(columns.map(([name, value]) => sql`${value} AS ${raw(name)}`))} FROM ${TABLES}
+      SELECT ${join(columns.map(([name, value]) => sql`${value} AS ${raw(name)}`))} FROM ${deliveryTables()}
       ${hasPlaceFilter(scope) ? sql`LEFT JOIN ${portions(scope)} p ON p.setId = d.villageSetId` : empty}`;
     for (const { from, to } of runs) {
       const rows = await this.db.longRows<Record<string, Cell>>(
