@@ -155,7 +155,7 @@ describe('a pending request', () => {
     });
     await ok(team.keeper.patch('/me', { language: 'gu' }));
     expect(await team.keeper.all('/notifications')).toMatchObject([
-      { type: 'request_decided', body: '50 કિલો બાજરી. કારણ: Stock exhausted' },
+      { type: 'request_decided', body: '50 કિલો બાજરી. કારણ: સ્ટોક ખલાસ છે' },
     ]);
   });
 });
