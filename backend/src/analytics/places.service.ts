@@ -110,7 +110,7 @@ export class Places {
     return this.db.rows(sql`
       SELECT s.id, s.name, s.nameGu, s.cattleCount,
         (SELECT d.scheduledDate FROM Delivery d ${byDay(this.db.engine, 'shedId')}
-          WHERE d.shedId = s.id AND ${SERVED} ORDER BY d.scheduledDate DESC LIMIT 1) AS lastServed
+          WHERE d.shedId = s.id AND ${SERVED} ORDER BY d.shedId DESC, d.scheduledDate DESC LIMIT 1) AS lastServed
       FROM (SELECT s.id FROM Shed s WHERE ${visibleTo(caller, 's', 'id')} AND s.active = 1 EXCEPT ${provided}) unserved
         JOIN Shed s ON s.id = unserved.id
       ORDER BY lastServed, s.name, s.id`);

@@ -31,9 +31,13 @@ import { matching } from './search';
 
 type VehicleRow = Omit<VehicleDto, 'active'> & { active: number };
 
+/** On `v`. Ordered by the whole index, or MySQL sorts all of the vehicle's days. */
+export const LAST_DAY_CHOSEN = sql`
+  (SELECT c.day FROM VehicleChoice c WHERE c.vehicleId = v.id ORDER BY c.vehicleId DESC, c.day DESC LIMIT 1)`;
+
 const SELECT = sql`
   SELECT v.id, v.vendorId, u.name AS vendorName, v.regNumber, v.type, v.capacityKg, v.driverName, v.driverPhone, v.active,
-    (SELECT c.day FROM VehicleChoice c WHERE c.vehicleId = v.id ORDER BY c.day DESC LIMIT 1) AS activeDate
+    ${LAST_DAY_CHOSEN} AS activeDate
   FROM Vehicle v JOIN User u ON u.id = v.vendorId`;
 
 const toVehicle = (row: VehicleRow): VehicleDto => ({

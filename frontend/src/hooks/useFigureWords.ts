@@ -80,7 +80,9 @@ export function useFigureWords(): FigureWords {
         ? (['kg', 'bundles'] as const)
         : [mainMeasure(amounts)]
       )
-        .map((measure) => amount(amounts[measure], measure, isExact))
+        .map((measure) =>
+          amount(amounts[measure], measure, isExact).replace(' ', '\u00a0'),
+        )
         .join(' + '),
     deliveries: (count) =>
       t('analytics.deliveries', { count, number: format.number(count) }),

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { addDays, type Day, daysInRange } from '#rules/days';
 import { Database } from '../../database/database';
 import { sql, type Sql } from '../../database/sql';
+import { LAST_DAY_CHOSEN } from '../../directory/vehicles.service';
 import { Breakdowns } from '../breakdowns.service';
 import { AMOUNTS, IN_BUNDLES, UNIT_FACTOR } from '../definitions';
 import type {
@@ -98,7 +99,7 @@ export class VendorDashboard {
     const row = await this.db.firstRow<
       LoadVehicleDto & { lastDay: Day | null }
     >(sql`
-      SELECT v.id, v.regNumber, v.capacityKg, (SELECT c.day FROM VehicleChoice c WHERE c.vehicleId = v.id ORDER BY c.day DESC LIMIT 1) AS lastDay
+      SELECT v.id, v.regNumber, v.capacityKg, ${LAST_DAY_CHOSEN} AS lastDay
       FROM Vehicle v WHERE v.vendorId = ${caller.id} AND v.active = 1 ORDER BY lastDay DESC, v.capacityKg DESC, v.id LIMIT 1`);
     if (!row) return null;
     const { lastDay, ...vehicle } = row;

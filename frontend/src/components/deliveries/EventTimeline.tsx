@@ -59,7 +59,6 @@ export function EventTimeline({
       : format.instant(createdAt);
     const photo = PROOF_KINDS.find((kind) => kind === detail?.kind);
     const notes = [
-      photo && t(`outbox.item.${photo}`),
       typeof detail?.vendorName === 'string' &&
         t('deliveries.timeline.vendor', { name: detail.vendorName }),
       reason && t(`status.cancelReason.${reason}`),
@@ -67,7 +66,7 @@ export function EventTimeline({
     ];
     return {
       key: event.id,
-      title: t(`deliveries.event.${type}`),
+      title: t(photo ? `outbox.item.${photo}` : `deliveries.event.${type}`),
       caption: `${event.actorName}\n${when}`,
       note: notes.filter(Boolean).join('\n'),
       ...LOOKS[type],

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FodderCategory } from '#rules/enums';
-import { fodderTints } from '@/styles/theme';
+import { colors, fodderTints } from '@/styles/theme';
 import { Tag } from './Tag';
 
 export const FODDER_ICONS = { green: 'grass', dry: 'barley' } as const;
@@ -12,13 +12,15 @@ interface FodderTagProps {
   name?: string;
 }
 
+/** Outlined, so that it is not taken for the filled status beside it. */
 export function FodderTag({ category, name }: FodderTagProps): ReactElement {
   const { t } = useTranslation();
+  const { ink, solid } = fodderTints[category];
   return (
     <Tag
       label={name ?? t(`status.category.${category}`)}
       icon={FODDER_ICONS[category]}
-      tint={fodderTints[category]}
+      tint={{ ink, line: solid, fill: colors.card }}
     />
   );
 }
