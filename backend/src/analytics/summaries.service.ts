@@ -38,14 +38,15 @@ export class Summaries {
 
   async summary(scope: Scope): Promise<SummaryDto> {
     const { engine } = this.db;
-    const [current, previous, review, decision] = await Promise.all([
-      this.ofPeriod(scope),
-      this.ofPeriod(previousOf(scope)),
+    // Scans take turns, so the longest is asked for first.
+    const [review, current, previous, decision] = await Promise.all([
       this.hours(
         scope,
         reviewTenths(engine),
         sql`${everyDeliveryIn(engine, scope)} AND ${HAS_TURNAROUND}`,
       ),
+      this.ofPeriod(scope),
+      this.ofPeriod(previousOf(scope)),
       this.hours(
         scope,
         decisionTenths(engine),

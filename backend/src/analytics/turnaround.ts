@@ -7,9 +7,9 @@ export interface Wait {
   count: number;
 }
 
-// In whole tenths of an hour, a half rounding up, by arithmetic that both engines do alike.
+// In whole tenths of an hour, a half rounding up. Whole numbers sort much faster than ROUND's.
 function tenthsBetween(engine: Engine, from: Sql, to: Sql): Sql {
-  return sql`ROUND((${engine.millisecondsBetween(from, to)} + 0.5) / 360000)`;
+  return sql`((${engine.millisecondsBetween(from, to)} + 180000) ${engine.dividedBy} 360000)`;
 }
 
 export const reviewTenths = (engine: Engine): Sql =>

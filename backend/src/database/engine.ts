@@ -16,6 +16,8 @@ export interface Engine {
   readonly client: PrismaClient;
   readonly isolationLevel?: Prisma.TransactionIsolationLevel;
   readonly insertOrIgnore: Sql;
+  /** The operator that divides whole numbers, dropping the remainder. */
+  readonly dividedBy: Sql;
   /** Absent where a transaction already holds the whole database. */
   readonly lockClause?: Sql;
   /** Numbers for counts, sums and flags; epoch milliseconds for instants. */

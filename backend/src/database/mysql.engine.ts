@@ -79,6 +79,7 @@ export class MysqlEngine implements Engine {
   // So that a read after a row lock sees what the lock's last holder wrote.
   readonly isolationLevel = 'ReadCommitted';
   readonly insertOrIgnore = raw('INSERT IGNORE');
+  readonly dividedBy = raw('DIV');
   readonly lockClause = raw('FOR UPDATE');
   readonly client: PrismaClient;
   /** Reads have their own pool, so that they never queue behind waiting writes. */

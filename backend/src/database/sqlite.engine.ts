@@ -53,6 +53,7 @@ function bindable(value: unknown): unknown {
 export class SqliteEngine implements Engine {
   readonly name = 'sqlite';
   readonly insertOrIgnore = raw('INSERT OR IGNORE');
+  readonly dividedBy = raw('/');
   readonly client: PrismaClient;
   /** Reads have their own connection, so that they never queue behind a write. */
   private readonly reader: Libsql.Database;
