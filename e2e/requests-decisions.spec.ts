@@ -59,7 +59,7 @@ test('an edit since the request was opened must be read before deciding', async 
 
   // The first edit arrives by a poll.
   await edit({ quantity: 500 });
-  await page.clock.fastForward(16_000);
+  await page.clock.fastForward(20_000);
   await expect(dialog(page)).toContainText(/Before: 50 kg.*Now: 500 kg/);
   await button(page, 'Read it again').click();
 
@@ -126,7 +126,7 @@ test('a decision made offline fails, and is not sent later', async ({
 
   const reloaded = page.waitForResponse(`**/requests/${id}`);
   await page.context().setOffline(false);
-  await page.clock.fastForward(16_000);
+  await page.clock.fastForward(20_000);
   await reloaded;
   expect((await ok(team.keeper.get(`/requests/${id}`))).status).toBe('pending');
 });

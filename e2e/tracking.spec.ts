@@ -37,7 +37,7 @@ test("check 7: the vendor moves 200 m and the supervisor's map follows within 2 
   await driveTo(page, 1800, '1.8 km');
   await page.clock.fastForward(60_000);
   await expect.poll(() => trailOf(team, delivery)).toContain(1800);
-  await desk.clock.fastForward(15_000);
+  await desk.clock.fastForward(20_000);
   await expect(shown(desk, '1.8 km from the shed')).toBeVisible();
   await expect(shown(desk, 'Vehicle · just now')).toBeVisible();
 });
@@ -78,7 +78,7 @@ test('a cancellation stops the tracking', async ({ team, openApp }) => {
       reason: 'other',
     }),
   );
-  await page.clock.fastForward(15_000);
+  await page.clock.fastForward(20_000);
   await expect(shown(page, 'Cancelled')).toBeVisible();
   await expect(shown(page, 'Keep the app open')).toHaveCount(0);
 });

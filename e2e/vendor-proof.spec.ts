@@ -42,7 +42,7 @@ test('check 8: five wrong codes lock the delivery and notify the supervisor', as
     .poll(async () => (await read(team, delivery)).locked)
     .toBe(false);
 
-  await page.clock.fastForward(15_000);
+  await page.clock.fastForward(20_000);
   await expect(quantityField(page)).toHaveValue('50');
   await enterCode(page, delivery.code);
   await expect(shown(page, 'Delivery complete')).toBeVisible();

@@ -33,7 +33,7 @@ export async function doCoreJob(
   await takePhotos(driver);
   await button(driver, 'All of it: 50 kg').click();
 
-  await keeper.clock.fastForward(15_000);
+  await keeper.clock.fastForward(20_000);
   await button(keeper, 'Show code').click();
   const code = await shown(keeper, /^\d{3}\s?\d{3}$/).innerText();
   await enterCode(driver, code);
@@ -46,6 +46,6 @@ export async function doCoreJob(
   await button(dialog(supervisor), 'Verify').click();
   await expect(shown(supervisor, 'Nothing to verify')).toBeVisible();
 
-  await keeper.clock.fastForward(15_000);
+  await keeper.clock.fastForward(20_000);
   await expect(shown(keeper, 'Completed')).toBeVisible();
 }

@@ -112,14 +112,14 @@ test('the task and the open app, checking at once, show it once', async () => {
   await open('asha');
   notify('asha');
   const task = mockTasks.get([...tray.scheduledTasks.keys()][0]!)!;
-  await Promise.all([task(), task(), wait(15_000)]);
+  await Promise.all([task(), task(), wait(20_000)]);
   expect(titles()).toEqual(['n1 en']);
 });
 
 test('a poll is one call', async () => {
   await open('asha');
   calls = [];
-  await wait(15_000);
+  await wait(20_000);
   expect(calls.map(({ path }) => path)).toEqual(['/notifications']);
 });
 
@@ -145,7 +145,7 @@ test('with notifications refused, the count and the messages still come', async 
   });
   const app = await open('asha');
   notify('asha');
-  await wait(15_000);
+  await wait(20_000);
   expect([titles(), app.messages.length, app.unreadStore.get()]).toEqual([
     [],
     1,
@@ -157,7 +157,7 @@ test('with notifications refused, the count and the messages still come', async 
 test('signing out clears the tray, and a late answer never reaches the next user', async () => {
   const app = await open('asha');
   notify('asha');
-  await wait(15_000);
+  await wait(20_000);
   expect(tray.showing).toHaveLength(1);
 
   notify('asha');
@@ -166,7 +166,7 @@ test('signing out clears the tray, and a late answer never reaches the next user
     await app.signOut();
     await app.saveSession(sessionOf('bina'));
   };
-  await wait(15_000);
+  await wait(20_000);
   expect(app.sessionStore.get().user.id).toBe('bina');
   expect([tray.showing, app.messages.length, app.unreadStore.get()]).toEqual([
     [],

@@ -82,10 +82,10 @@ test("an hour's trip at 60 km/h, with the app open and two photos, sends at most
     await jest.advanceTimersByTimeAsync(3000);
     await locate((second * 60_000) / 3600 + second / 100);
   }
-  // One at the start, and four a minute.
+  // One at the start, and one every 18 seconds.
   expect(
     server.calls.filter(({ path }) => path === '/notifications'),
-  ).toHaveLength(241);
+  ).toHaveLength(201);
   stops.forEach((stop) => stop());
   jest.useRealTimers();
   for (const kind of ['fodder', 'bill'])

@@ -30,6 +30,7 @@ const OUTDATED_STATUSES = [409, 422, 423];
  */
 export function useApiAction<Input = void, Result = unknown>(
   send: (input: Input, options: CallOptions) => Promise<Result>,
+  { isLocal = false } = {},
 ): ApiAction<Input, Result> {
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
@@ -50,7 +51,7 @@ export function useApiAction<Input = void, Result = unknown>(
         idempotencyKey: unanswered.current.key,
       });
       unanswered.current = null;
-      void refreshQueries();
+      if (!isLocal) void refreshQueries();
       return { ok: true, data };
     } catch (thrown) {
       const failure = toApiError(thrown);
@@ -71,4 +72,11 @@ export function useApiAction<Input = void, Result = unknown>(
     fields: error?.fields ?? {},
     reset: () => setError(null),
   };
+}
+
+/** One that changes only the phone. The outbox reloads the screens once the server has it. */
+export function useLocalAction<Input = void, Result = unknown>(
+  work: (input: Input) => Promise<Result>,
+): ApiAction<Input, Result> {
+  return useApiAction(work, { isLocal: true });
 }

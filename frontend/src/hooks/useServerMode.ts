@@ -12,7 +12,8 @@ export function useServerMode(): ServerMode | undefined {
     {
       queryKey: queryKeyOf(user?.id, '/health'),
       queryFn: () => api.get<{ mode: ServerMode }>('/health'),
-      staleTime: 3_600_000,
+      // It never changes, so no action reloads it.
+      staleTime: 'static',
     },
     queryClient,
   ).data?.mode;

@@ -3,7 +3,7 @@ import { api } from '@/services/api/client';
 import { enqueue } from '@/services/outbox/outbox';
 import { overlayVehicles } from '@/services/outbox/overlay';
 import type { Vehicle } from '@/types/api';
-import { type ApiAction, useApiAction } from './useApiAction';
+import { type ApiAction, useApiAction, useLocalAction } from './useApiAction';
 import { useUnconfirmed } from './useOutbox';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 import { useToday } from './useToday';
@@ -33,7 +33,7 @@ export function useVehicles(): PagedQuery<OwnVehicle> & {
 }
 
 export function useChooseVehicle(): ApiAction<Vehicle, string> {
-  return useApiAction(({ id, regNumber }: Vehicle) =>
+  return useLocalAction(({ id, regNumber }: Vehicle) =>
     enqueue({ kind: 'vehicle', vehicleId: id, label: { regNumber } }),
   );
 }

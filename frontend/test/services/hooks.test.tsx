@@ -41,7 +41,7 @@ afterEach(() => stop());
 
 it('polls only the screen in front', async () => {
   const { result, rerender } = renderHook(() => useApiQuery('/count'));
-  await pass(16_000);
+  await pass(20_000);
   expect(result.current.data).toBe(2);
   mockIsFocused = false;
   rerender({});
@@ -94,7 +94,7 @@ it('hides a cached record once the server refuses it', async () => {
   const { result } = renderHook(() => useApiQuery('/count'));
   await pass();
   serve(() => refusal('forbidden'));
-  await pass(16_000);
+  await pass(20_000);
   expect(result.current).toMatchObject({
     data: undefined,
     error: { code: 'forbidden' },

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FEEDBACK_LIMITS, messageProblem } from '#rules/feedback';
-import { useApiAction } from '@/hooks/useApiAction';
+import { useLocalAction } from '@/hooks/useApiAction';
 import { useDraft } from '@/hooks/useDraft';
 import { enqueue } from '@/services/outbox/outbox';
 import type { Report } from '@/types/reports';
@@ -20,7 +20,7 @@ export function ReplyCard({ report, isSender }: ReplyCardProps): ReactElement {
   const { t } = useTranslation();
   const draft = useDraft(`reply-${report.id}`, { message: '' });
   const { message } = draft.value;
-  const queueing = useApiAction(enqueue);
+  const queueing = useLocalAction(enqueue);
   const [wasTried, setWasTried] = useState(false);
   const problem = messageProblem(message);
   const write = (typed: string): void => draft.update({ message: typed });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiAction } from '@/hooks/useApiAction';
+import { useLocalAction } from '@/hooks/useApiAction';
 import { useSession } from '@/hooks/useSession';
 import { returnToDraft } from '@/services/feedback/draft';
 import type { EntryOf } from '@/services/outbox/items';
@@ -15,7 +15,7 @@ export function EditRefusedReport({
 }): ReactElement {
   const { t } = useTranslation();
   const { user } = useSession();
-  const editing = useApiAction(async () => {
+  const editing = useLocalAction(async () => {
     if (user) await returnToDraft(user.id, entry);
     router.navigate(`/feedback/${entry.body.kind}`);
   });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiAction } from '@/hooks/useApiAction';
+import { useLocalAction } from '@/hooks/useApiAction';
 import type { Entry } from '@/services/outbox/items';
 import { discard, retry } from '@/services/outbox/outbox';
 import { tints } from '@/styles/theme';
@@ -23,8 +23,8 @@ interface RefusedCardProps {
 export function RefusedCard({ entry, held }: RefusedCardProps): ReactElement {
   const { t } = useTranslation();
   const [isAsking, setIsAsking] = useState(false);
-  const retrying = useApiAction(retry);
-  const discarding = useApiAction(discard);
+  const retrying = useLocalAction(retry);
+  const discarding = useLocalAction(discard);
 
   return (
     <Card>

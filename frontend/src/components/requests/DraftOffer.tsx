@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiAction } from '@/hooks/useApiAction';
+import { useLocalAction } from '@/hooks/useApiAction';
 import { Confirm } from '../ui/Confirm';
 
 interface DraftOfferProps {
@@ -17,7 +17,7 @@ export function DraftOffer({
 }: DraftOfferProps): ReactElement {
   const { t } = useTranslation();
   const [mustAsk] = useState(hasDraft);
-  const filling = useApiAction(async () => fill());
+  const filling = useLocalAction(async () => fill());
 
   async function accept(): Promise<void> {
     if ((await filling.run()).ok) onDone();

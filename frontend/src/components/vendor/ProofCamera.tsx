@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { ProofKind } from '#rules/enums';
-import { useApiAction } from '@/hooks/useApiAction';
+import { useLocalAction } from '@/hooks/useApiAction';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useStore } from '@/hooks/useStore';
 import { capture } from '@/services/camera/capture';
@@ -47,7 +47,7 @@ export function ProofCamera({
   );
   const title = t(`outbox.item.${kind}`);
 
-  const shoot = useApiAction(async (place: Fix) => {
+  const shoot = useLocalAction(async (place: Fix) => {
     await queueProofPhoto(delivery, kind, await capture(camera), place);
     buzz('Success');
     onClose();

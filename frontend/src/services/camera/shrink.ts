@@ -5,7 +5,7 @@ import { discardPicture } from './discard';
 /** The bill gets the larger share of a trip's data, because it has to be read. */
 const BUDGETS: Record<ProofKind, { bytes: number; longSide: number }> = {
   bill: { bytes: 250_000, longSide: 1600 },
-  fodder: { bytes: 130_000, longSide: 1280 },
+  fodder: { bytes: 100_000, longSide: 1280 },
 };
 
 /** Quality goes before size does: small print survives that better. */
