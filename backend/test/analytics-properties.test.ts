@@ -306,6 +306,26 @@ describe('the made-up programme', () => {
     });
   });
 
+  test('has reports for the desk and the supervisor, and numbers the next one after them', async () => {
+    const { admin, supervisor, vendor } = actors;
+    const reports = await admin.all('/feedback');
+    expect(reports.map(({ status }) => status)).toEqual(
+      expect.arrayContaining(['open', 'closed']),
+    );
+    expect(
+      await supervisor.all('/feedback', { status: 'open' }),
+    ).toContainEqual(expect.objectContaining({ topic: 'late' }));
+    const { reference } = await ok(
+      vendor.post('/feedback', {
+        kind: 'bug',
+        subject: 'Camera',
+        message: 'It stays black',
+        appVersion: '0.1.0',
+      }),
+    );
+    expect(reference).toBe(`F-${1001 + reports.length}`);
+  });
+
   test('is never made in a database that is in use', async () => {
     await expect(
       fillDemo(server.storage.settings, { sheds: 1, days: 1, deliveries: 1 }),
