@@ -6,6 +6,7 @@ import { AppModule } from './app.module';
 import { Log } from './config/log';
 import { Settings } from './config/settings';
 import type { Environment } from './config/settings.module';
+import { ExpressServer } from './http/express-server';
 import { neverStored, securityHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
 import { requestLog } from './http/request-log';
@@ -17,6 +18,7 @@ export async function createApp(
 ): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.with(overrides),
+    new ExpressServer(),
     {
       abortOnError: false,
       bodyParser: false,

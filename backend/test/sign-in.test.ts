@@ -102,6 +102,23 @@ test('signing out ends that session alone', async () => {
   await second.get('/me').expect(200);
 });
 
+test('calls that arrive together are each answered as their own session', async () => {
+  const other = await server.newTeam();
+  const signedOut = await server.signIn(team.keeper.user.phone);
+  await ok(signedOut.post('/auth/sign-out'));
+  const expected = [
+    [team.keeper, [(await team.request()).id]],
+    [signedOut, 'unauthorized'],
+    [other.keeper, [(await other.request()).id]],
+    [team.vendor, 'forbidden'],
+  ];
+  await times(60, async (index) => {
+    const [actor, answer] = expected[index % expected.length];
+    const { body } = await actor.get('/requests');
+    expect(body.code ?? body.items.map(({ id }) => id)).toEqual(answer);
+  });
+});
+
 test('a token ends after 30 days', async () => {
   later(30 * 24 * 60 - 1);
   await team.keeper.get('/me').expect(200);

@@ -4,6 +4,7 @@ import { Settings } from '../config/settings';
 import { DirectoryModule } from '../directory/directory.module';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
+import { LiveSessions } from './live-sessions.service';
 import { SignInCodes } from './sign-in-codes.service';
 import { smsGatewayProvider } from './sms.gateway';
 import { tokenKey } from './token-key';
@@ -18,6 +19,12 @@ import { TokenStrategy } from './token.strategy';
     }),
   ],
   controllers: [AuthController],
-  providers: [AuthService, SignInCodes, TokenStrategy, smsGatewayProvider],
+  providers: [
+    AuthService,
+    LiveSessions,
+    SignInCodes,
+    TokenStrategy,
+    smsGatewayProvider,
+  ],
 })
 export class AuthModule {}
