@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { ok, refusal } from './support/actor';
 import { wrongCode } from './support/programme';
 import { tally, times, withTeam } from './support/with-team';
@@ -112,9 +113,11 @@ test('calls that arrive together are each answered as their own session', async 
     [other.keeper, [(await other.request()).id]],
     [team.vendor, 'forbidden'],
   ];
-  await times(60, async (index) => {
+  // New connections are taken one at a time, so only kept ones arrive together.
+  const agent = new Agent({ keepAlive: true, maxSockets: 20 });
+  await times(200, async (index) => {
     const [actor, answer] = expected[index % expected.length];
-    const { body } = await actor.get('/requests');
+    const { body } = await actor.get('/requests').agent(agent);
     expect(body.code ?? body.items.map(({ id }) => id)).toEqual(answer);
   });
 });
