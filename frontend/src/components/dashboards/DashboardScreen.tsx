@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDashboard } from '@/hooks/useDashboard';
 import { useSession } from '@/hooks/useSession';
@@ -15,6 +15,11 @@ export function DashboardScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const query = useDashboard();
+  // Or every poll and every change of tab would draw all the charts again.
+  const panels = useMemo(
+    () => query.data && children(query.data),
+    [children, query.data],
+  );
   return (
     <Screen
       title={t('common.tabs.dashboard')}
@@ -22,10 +27,10 @@ export function DashboardScreen({
       onRefresh={refreshQueries}
     >
       <QueryView query={query}>
-        {(dashboard) => (
+        {() => (
           <>
             <AsOf loadedAt={query.loadedAt} />
-            {children(dashboard)}
+            {panels}
           </>
         )}
       </QueryView>
