@@ -129,7 +129,8 @@ test('a vendor sees progress, load, what is locked and its rates', async ({
   const load = panel(page, 'Load');
   await expect(load).toContainText('carries 1,500 kg');
   await expect(button(load, 'Today, 280 kg')).toBeVisible();
-  await expect(load).toContainText('Needs 2 trips');
+  await expect(load).toContainText('Fits in 1 trip');
+  await expect(load).toContainText('2 trips, plus the bundles');
   await expect(button(page, /^On time 75%/)).toContainText('3 of 4');
   await expect(button(page, /^Fill rate 81%/)).toContainText('340 of 420 kg');
   await expectAccessible(page);

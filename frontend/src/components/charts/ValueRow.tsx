@@ -43,7 +43,7 @@ export function ValueRow({
           {name}
         </Text>
         <Row gap="xs" style={styles.value}>
-          <Text bold color={colors.heading}>
+          <Text bold color={colors.heading} style={styles.figure}>
             {value}
           </Text>
           <Icon name="chevron-right" size={18} color={colors.quiet} />
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.chip,
   },
   name: { flex: 1 },
+  figure: { textAlign: 'right' },
   value: { maxWidth: '60%', marginRight: -space.xs },
 });

@@ -115,6 +115,8 @@ export const analytics = {
     noVehicle: 'You have no vehicle. Ask the office to add one.',
     trips_one: 'Fits in {{count}} trip',
     trips_other: 'Needs {{count}} trips',
+    tripsAndBundles_one: '{{count}} trip, plus the bundles',
+    tripsAndBundles_other: '{{count}} trips, plus the bundles',
     attention: 'Needs attention',
     week: 'The week ahead',
     emptyWeek: 'Nothing is scheduled this week',

@@ -117,6 +117,8 @@ export const analytics: typeof en = {
     noVehicle: 'તમારું કોઈ વાહન નથી. ઑફિસને ઉમેરવા કહો.',
     trips_one: '{{count}} ફેરામાં આવી જશે',
     trips_other: '{{count}} ફેરા થશે',
+    tripsAndBundles_one: '{{count}} ફેરો, પૂળા અલગ',
+    tripsAndBundles_other: '{{count}} ફેરા, પૂળા અલગ',
     attention: 'ધ્યાન આપવા જેવું',
     week: 'આવતા સાત દિવસ',
     emptyWeek: 'આ અઠવાડિયે કંઈ નક્કી નથી',

@@ -54,7 +54,7 @@ export function QuantityTile({
       <Change
         now={now[measure]}
         before={before[measure]}
-        show={words.rounded}
+        show={(value) => words.amount(value, measure)}
         better="up"
         ink={isHeadline ? HEADLINE.ink : undefined}
       />

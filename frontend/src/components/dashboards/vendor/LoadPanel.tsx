@@ -10,13 +10,33 @@ import { useFigureWords } from '@/hooks/useFigureWords';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenRows } from '@/hooks/useSelection';
 import { useToday } from '@/hooks/useToday';
-import { fodderTints, tints } from '@/styles/theme';
+import { fodderTints, space, tints } from '@/styles/theme';
 import type { Schema } from '@/types/api';
 import { Panel } from '../parts/Panel';
 
 interface DayLoadProps {
   load: Schema<'DayFodderLoadDto'>;
   capacityKg: number | undefined;
+}
+
+/** Bundles have no known weight, so a load that has some is never said to fit. */
+function Trips({ load, capacityKg }: DayLoadProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (capacityKg === undefined || load.kg === 0) return null;
+  const count = Math.ceil(load.kg / capacityKg);
+  const fits = count === 1 && load.bundles === 0;
+  return (
+    <Stack style={{ paddingVertical: space.xs }}>
+      <Tag
+        icon={fits ? 'check' : 'alert-outline'}
+        tint={fits ? tints.done : tints.waiting}
+        label={t(
+          `analytics.vendor.${load.bundles > 0 ? 'tripsAndBundles' : 'trips'}`,
+          { count },
+        )}
+      />
+    </Stack>
+  );
 }
 
 function DayLoad({ load, capacityKg }: DayLoadProps): ReactElement {
@@ -43,15 +63,7 @@ function DayLoad({ load, capacityKg }: DayLoadProps): ReactElement {
           height={18}
         />
       </ValueRow>
-      {capacityKg !== undefined && load.kg > 0 && (
-        <Tag
-          icon={load.kg > capacityKg ? 'alert-outline' : 'check'}
-          tint={load.kg > capacityKg ? tints.waiting : tints.done}
-          label={t('analytics.vendor.trips', {
-            count: Math.ceil(load.kg / capacityKg),
-          })}
-        />
-      )}
+      <Trips load={load} capacityKg={capacityKg} />
       {load.fodder.map(({ category = 'dry', ...fodder }) => (
         <ValueRow
           key={fodder.id}

@@ -39,7 +39,7 @@ export function ProgressPanel({
             <RingPlot
               share={arrived / deliveries}
               color={CHART_COLORS.good}
-              size={104}
+              size={96}
             >
               <Icon
                 name={
@@ -50,7 +50,7 @@ export function ProgressPanel({
               />
             </RingPlot>
             <Stack grow style={{ gap: 0 }}>
-              <Text variant="figure">{words.outOf(arrived, deliveries)}</Text>
+              <Text variant="title">{words.outOf(arrived, deliveries)}</Text>
               <Text color={colors.quiet}>
                 {t(
                   `analytics.vendor.${arrived === deliveries ? 'allDone' : 'done'}`,

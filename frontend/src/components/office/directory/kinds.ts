@@ -69,10 +69,11 @@ export function describeKinds({ t, app, format }: Words): Descriptions {
     sheds: {
       labelOf: (shed) => `${format.name(shed)} (${shed.code})`,
       columns: [
-        { key: 'name', cell: format.name },
-        { key: 'code', width: 110, cell: (shed) => shed.code },
+        { key: 'name', width: 170, cell: format.name },
+        { key: 'code', width: 100, cell: (shed) => shed.code },
         {
           key: 'villageIds',
+          width: 120,
           cell: (shed) => shed.villages.map(format.name).join(', '),
         },
         {
