@@ -164,3 +164,29 @@ test('a supervisor changes the vendor and cancels several deliveries', async ({
     'cancelled',
   ]);
 });
+
+test('a vendor must be chosen, unless there is only one', async ({
+  openApp,
+  server,
+  team,
+}) => {
+  const { id } = await team.request();
+  const tryToApprove = async () => {
+    const page = await openApp(team.supervisor, `/requests/${id}`);
+    await button(page, 'Approve').click();
+    await expect(dialog(page).getByRole('combobox')).toBeVisible();
+    await button(dialog(page), 'Approve').click();
+    return page;
+  };
+  await expect(dialog(await tryToApprove())).toContainText('required');
+
+  const admin = await server.admin();
+  for (const vendor of await admin.all('/vendors'))
+    if (vendor.id !== team.vendor.id)
+      await ok(admin.patch(`/admin/users/${vendor.id}`, { active: false }));
+  await expect(dialog(await tryToApprove())).toBeHidden();
+  expect(await ok(team.keeper.get(`/requests/${id}`))).toMatchObject({
+    status: 'approved',
+    vendorId: team.vendor.id,
+  });
+});

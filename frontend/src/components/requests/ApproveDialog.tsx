@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useVendors } from '@/hooks/useJurisdiction';
 import { useDecideRequest } from '@/hooks/useRequests';
 import { useRequestWords } from '@/hooks/useRequestWords';
 import type { FodderRequest } from '@/types/api';
@@ -25,7 +26,9 @@ export function ApproveDialog({
   const format = useFormat();
   const words = useRequestWords();
   const decide = useDecideRequest();
-  const [vendorId, setVendorId] = useState<string>();
+  const vendors = useVendors().data;
+  const [chosenId, setChosenId] = useState<string>();
+  const vendorId = vendors?.length === 1 ? vendors[0]?.id : chosenId;
   const [wasTried, setWasTried] = useState(false);
 
   async function approve(): Promise<void> {
@@ -57,7 +60,7 @@ export function ApproveDialog({
       <VendorField
         value={vendorId}
         problem={wasTried && !vendorId ? 'required' : decide.fields.vendorId}
-        onChange={setVendorId}
+        onChange={setChosenId}
       />
       {!decide.error && <NeedsConnection />}
     </Confirm>

@@ -50,7 +50,9 @@ export function RequestSummary({
       {vendorName ? (
         <DetailRow label={t('requests.field.vendor')} value={vendorName} />
       ) : null}
-      {status === 'pending' && <DeliveryDates dates={deliveryDates(request)} />}
+      {status === 'pending' && request.endDate > request.startDate && (
+        <DeliveryDates dates={deliveryDates(request)} />
+      )}
       {!isOwn && (
         <>
           <Divider />
