@@ -19,12 +19,21 @@ export function ReportTable({ reports }: { reports: Report[] }): ReactElement {
   const format = useFormat();
   const now = useNow();
 
+  /** The subject may be in a language that the reader does not know. */
+  function topicBeside({
+    subject,
+    topic,
+  }: Pick<Report, 'subject' | 'topic'>): string | undefined {
+    const name = app(`feedback.topic.${topic}.subject`);
+    return topic === 'other' || name === subject ? undefined : name;
+  }
+
   const columns: Column<Report>[] = [
     {
       key: 'subject',
       title: app('feedback.form.subject'),
       width: 250,
-      cell: ({ subject, reference, kind, duplicateOfId }) => (
+      cell: ({ subject, reference, kind, topic, duplicateOfId }) => (
         <>
           <Text bold color={colors.action} numberOfLines={2}>
             {subject}
@@ -33,6 +42,7 @@ export function ReportTable({ reports }: { reports: Report[] }): ReactElement {
             {[
               reference,
               app(`outbox.item.${kind}`),
+              topicBeside({ subject, topic }),
               duplicateOfId && t('desk.duplicate.tag'),
             ]
               .filter(Boolean)

@@ -41,7 +41,11 @@ export function TurnaroundPanel({
               unit={
                 median === null ? undefined : t('programme.turnaround.hours')
               }
-              detail={t('programme.turnaround.p90', { hours: hours(p90) })}
+              detail={
+                p90 === null
+                  ? undefined
+                  : t('programme.turnaround.p90', { hours: hours(p90) })
+              }
               explanation={words.explanation(name)}
               onPress={() => openRows({ ...selection, figure })}
             >
