@@ -40,7 +40,6 @@ function Trips({ load, capacityKg }: DayLoadProps): ReactElement | null {
 }
 
 function DayLoad({ load, capacityKg }: DayLoadProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const words = useFigureWords();
   const openRows = useOpenRows();
