@@ -61,7 +61,7 @@ model Feedback {
   replies FeedbackReply[]
 
   @@index([userId, activityId])
-  @@index([routedShedId, status])
+  @@index([routedShedId, status, activityId, userId])
   @@index([status, activityId])
   @@index([status, openedAt])
   @@index([phone])

@@ -204,6 +204,28 @@ describe('who reads a report', () => {
     });
   });
 
+  test("a supervisor's enquiries are their sheds' alone, page by page, the latest activity first", async () => {
+    const { supervisor } = team;
+    const second = await server.newTeam({ supervisor });
+    const ids = [];
+    for (const { keeper } of [team, second, second, team, second])
+      ids.unshift((await send(keeper, { kind: 'enquiry' })).id);
+    await send(team.keeper, { kind: 'enquiry', topic: 'complaint' });
+    await send(supervisor, { kind: 'enquiry' });
+    await send((await server.newTeam()).keeper, { kind: 'enquiry' });
+    const oldest = ids.pop();
+    await answer(supervisor, { id: oldest });
+
+    const inPairs = { mine: false, limit: 2 };
+    expect(await idsIn(supervisor, inPairs)).toEqual([oldest, ...ids]);
+    expect(await idsIn(supervisor, { ...inPairs, status: 'open' })).toEqual(
+      ids,
+    );
+    expect(
+      await idsIn(supervisor, { ...inPairs, q: team.keeper.user.phone }),
+    ).toEqual([oldest, ids[1]]);
+  });
+
   test('a read-only admin reads all and answers nothing, but may send a report', async () => {
     const auditor = await server.newUser('admin', { readOnly: true });
     const { id } = await send(team.keeper);

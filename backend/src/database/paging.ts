@@ -14,6 +14,8 @@ export interface Listing<Row> {
   /** The sort: each SQL expression with the selected column that holds it. Together they are unique. */
   keys: [expression: string, column: keyof Row][];
   descending?: boolean;
+  /** The table in which to find the page's keys first, so that only its rows are joined and sorted whole. */
+  keysFrom?: Sql;
   /** It may pass over a whole table before the page is full. */
   isLongScan?: boolean;
   /** The first key is an instant, which is read as a number. */
@@ -23,7 +25,15 @@ export interface Listing<Row> {
 /** Pages by key, not by offset, so a late page costs what the first does. */
 export async function readPage<Row, Item>(
   db: Database,
-  { select, where, keys, descending, isLongScan, isByInstant }: Listing<Row>,
+  {
+    select,
+    where,
+    keys,
+    descending,
+    keysFrom,
+    isLongScan,
+    isByInstant,
+  }: Listing<Row>,
   { limit = DEFAULT_PAGE_SIZE, cursor }: PageQuery,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
@@ -44,8 +54,13 @@ export async function readPage<Row, Item>(
       raw(descending ? `${expression} DESC` : expression),
     ),
   );
+  const page = sql`WHERE ${allOf(where, start)} ORDER BY ${order} LIMIT ${raw(String(limit + 1))}`;
+  const key = raw(expressions.join(', '));
   const rows = await db[isLongScan ? 'longRows' : 'rows']<Row>(
-    sql`${select} WHERE ${allOf(where, start)} ORDER BY ${order} LIMIT ${raw(String(limit + 1))}`,
+    // MySQL takes a LIMIT inside IN only from a derived table.
+    keysFrom
+      ? sql`${select} WHERE (${key}) IN (SELECT * FROM (SELECT ${key} FROM ${keysFrom} ${page}) found) ORDER BY ${order}`
+      : sql`${select} ${page}`,
   );
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;

@@ -13,7 +13,7 @@ import {
 } from '../database/sql';
 import { ApiError } from '../http/api-error';
 import type { FeedbackFilters } from './dto/feedback-input.dto';
-import { readableBy } from './feedback-access';
+import { readableBy, routedTo } from './feedback-access';
 
 export const referenceOf = (number: number | string): string => `F-${number}`;
 
@@ -56,6 +56,12 @@ function matches(words: string): Sql {
   );
 }
 
+/** A supervisor's enquiries, which are found by their sheds alone. */
+export const asksForRouted = (
+  caller: Caller,
+  { mine }: FeedbackFilters,
+): boolean => caller.role === 'supervisor' && mine === false;
+
 /** The reports, called `f`, that the caller may read and has asked for. */
 export function filtered(
   caller: Caller,
@@ -65,7 +71,7 @@ export function filtered(
   const { q, mine, age, assigneeId } = filters;
   if (assigneeId && caller.role !== 'admin') throw new ApiError('forbidden');
   return allOf(
-    readableBy(caller),
+    asksForRouted(caller, filters) ? routedTo(caller) : readableBy(caller),
     mine === true && sql`f.userId = ${caller.id}`,
     mine === false && sql`(f.userId IS NULL OR f.userId <> ${caller.id})`,
     ...EXACT_FILTERS.map(

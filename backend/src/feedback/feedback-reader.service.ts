@@ -19,8 +19,10 @@ import type {
   RelatedFeedbackDto,
 } from './dto/feedback.dto';
 import { reportFor } from './feedback-access';
-import { filtered } from './feedback-filters';
+import { asksForRouted, filtered } from './feedback-filters';
 import { type FeedbackRow, SELECT_FEEDBACK, toFeedback } from './feedback-rows';
+
+const BY_SHED = 'Feedback_routedShedId_status_activityId_userId_idx';
 
 type ReplyRow = Omit<FeedbackReplyDto, 'internal' | 'createdAt'> & {
   internal: number;
@@ -57,6 +59,9 @@ export class FeedbackReader {
         where: filtered(caller, query, this.clock.now()),
         keys: [[`f.${order}`, order]],
         descending: true,
+        keysFrom: asksForRouted(caller, query)
+          ? sql`Feedback f ${this.db.engine.usingIndex(BY_SHED)}`
+          : undefined,
         isLongScan: Boolean(query.q),
       },
       query,

@@ -37,7 +37,7 @@ CREATE TABLE IF NOT EXISTS `Feedback` (
   UNIQUE INDEX `Feedback_reference_key` (`reference`),
   UNIQUE INDEX `Feedback_activityId_key` (`activityId`),
   INDEX `Feedback_userId_activityId_idx` (`userId`, `activityId`),
-  INDEX `Feedback_routedShedId_status_idx` (`routedShedId`, `status`),
+  INDEX `Feedback_routedShedId_status_activityId_userId_idx` (`routedShedId`, `status`, `activityId`, `userId`),
   INDEX `Feedback_status_activityId_idx` (`status`, `activityId`),
   INDEX `Feedback_status_openedAt_idx` (`status`, `openedAt`),
   INDEX `Feedback_phone_idx` (`phone`),

@@ -38,7 +38,7 @@ CREATE TABLE "Feedback" (
 CREATE UNIQUE INDEX "Feedback_reference_key" ON "Feedback" ("reference");
 CREATE UNIQUE INDEX "Feedback_activityId_key" ON "Feedback" ("activityId");
 CREATE INDEX "Feedback_userId_activityId_idx" ON "Feedback" ("userId", "activityId");
-CREATE INDEX "Feedback_routedShedId_status_idx" ON "Feedback" ("routedShedId", "status");
+CREATE INDEX "Feedback_routedShedId_status_activityId_userId_idx" ON "Feedback" ("routedShedId", "status", "activityId", "userId");
 CREATE INDEX "Feedback_status_activityId_idx" ON "Feedback" ("status", "activityId");
 CREATE INDEX "Feedback_status_openedAt_idx" ON "Feedback" ("status", "openedAt");
 CREATE INDEX "Feedback_phone_idx" ON "Feedback" ("phone");
