@@ -14,8 +14,7 @@ import {
 import { ApiError } from '../http/api-error';
 import type { FeedbackFilters } from './dto/feedback-input.dto';
 import { readableBy, routedTo } from './feedback-access';
-
-export const referenceOf = (number: number | string): string => `F-${number}`;
+import { referenceOf } from './references';
 
 const EXACT_FILTERS = [
   'kind',

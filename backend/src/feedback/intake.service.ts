@@ -19,7 +19,7 @@ import type {
   SignedOutFeedbackBody,
 } from './dto/feedback-input.dto';
 import type { FeedbackReceiptDto } from './dto/feedback.dto';
-import { referenceOf } from './feedback-filters';
+import { FIRST_REPORT_NUMBER, referenceOf } from './references';
 
 const hourly = (name: string, times: number): Allowance => ({
   name,
@@ -31,7 +31,6 @@ const PER_NUMBER = hourly('signed-out-report', 3);
 /** A whole village may be behind one address. */
 const PER_ADDRESS = hourly('signed-out-address', 60);
 
-const NUMBERS_START_AFTER = 1000;
 const OWNERS = { shedId: true, supervisorId: true, vendorId: true } as const;
 
 type NewReport = Omit<
@@ -139,7 +138,7 @@ export class Intake {
   ): Promise<FeedbackReceiptDto> {
     if (!(await tx.feedbackCounter.count()))
       await this.db.insertNew(tx, 'FeedbackCounter', [
-        { id: 1, last: NUMBERS_START_AFTER },
+        { id: 1, last: FIRST_REPORT_NUMBER - 1 },
       ]);
     await tx.feedbackCounter.updateMany({ data: { last: { increment: 1 } } });
     const { last } = await tx.feedbackCounter.findFirstOrThrow();
